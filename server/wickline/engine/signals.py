@@ -1,0 +1,50 @@
+"""Entry and exit signals of a strategy: its conditions combined with its market filters."""
+
+from typing import NamedTuple
+
+from wickline.engine.arrays import BoolArray
+from wickline.engine.conditions import ConditionEvaluator
+from wickline.engine.filters import MarketHistory, evaluate_filters
+from wickline.engine.rules import ConditionGroup, Direction, MarketFilters, StrategyRules
+from wickline.engine.timeframes import Timeframe
+
+
+class Signals(NamedTuple):
+    """One flag per candle close of the strategy's timeframe."""
+
+    entry: BoolArray
+    exit: BoolArray
+
+    def select_range(self, index_range: slice) -> "Signals":
+        return Signals(self.entry[index_range], self.exit[index_range])
+
+
+def compute_entry_signals(
+    *,
+    entry_groups: list[ConditionGroup],
+    filters: MarketFilters,
+    direction: Direction,
+    timeframe: Timeframe,
+    evaluator: ConditionEvaluator,
+    market: MarketHistory,
+) -> BoolArray:
+    signals = evaluator.evaluate_groups(entry_groups, timeframe)
+    close_time = evaluator.get_indicators(timeframe).close_time
+    for passes in evaluate_filters(filters, direction, market, close_time).values():
+        signals &= passes
+    return signals
+
+
+def compute_signals(
+    rules: StrategyRules, evaluator: ConditionEvaluator, market: MarketHistory
+) -> Signals:
+    timeframe = rules.timeframe
+    entry_signals = compute_entry_signals(
+        entry_groups=rules.entry_groups,
+        filters=rules.filters,
+        direction=rules.direction,
+        timeframe=timeframe,
+        evaluator=evaluator,
+        market=market,
+    )
+    return Signals(entry_signals, evaluator.evaluate_groups(rules.exits.conditions, timeframe))
