@@ -1,0 +1,65 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from wickline.engine.rules import Direction, EntryGroups, Exits, MarketFilters, StrategyRules
+from wickline.engine.timeframes import Timeframe
+from wickline.schema import PRINTABLE, ApiModel, Symbol, create_text_constraints
+from wickline.strategies.models import PauseReason, StrategyStatus
+
+MAX_NAME_LENGTH = 60
+MAX_VERSION = 2**31 - 1
+
+
+class StrategyContent(StrategyRules):
+    """The part of a strategy that its owner edits."""
+
+    name: Annotated[str, create_text_constraints(MAX_NAME_LENGTH), PRINTABLE]
+    symbol: Symbol
+
+
+class StrategyCreation(StrategyContent):
+    id: UUID | None = None
+
+
+class StrategyUpdate(StrategyContent):
+    version: Annotated[int, Field(strict=True, ge=1, le=MAX_VERSION)]
+
+
+class BacktestSummary(ApiModel):
+    run_id: UUID
+    months: int
+    total_pct: float
+    sparkline: list[float]
+    finished_at: datetime
+
+
+class LastBacktest(BacktestSummary):
+    is_outdated: bool
+
+
+class StrategyResponse(ApiModel):
+    id: UUID
+    user_id: UUID
+    name: str
+    symbol: str
+    direction: Direction
+    entry_groups: EntryGroups
+    filters: MarketFilters
+    exits: Exits
+    timeframe: Timeframe
+    version: int
+    status: StrategyStatus
+    pause_reason: PauseReason | None
+    live_since: int | None
+    in_position: bool
+    is_allowed_on_plan: bool
+    last_backtest: LastBacktest | None
+    created_at: datetime
+    updated_at: datetime
+
+
+class StrategiesChangedEvent(ApiModel):
+    type: Literal["strategiesChanged"]
