@@ -1,0 +1,178 @@
+"""Builders of candles and rules: handwritten, seeded and recorded."""
+
+import os
+import random
+from collections.abc import Sequence
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+import numpy as np
+
+from wickline.engine.candles import Candles
+from wickline.engine.rules import (
+    NO_FILTERS,
+    Comparator,
+    Condition,
+    ConditionGroup,
+    Direction,
+    Exits,
+    Indicator,
+    MarketFilters,
+    StrategyRules,
+    Unit,
+)
+from wickline.engine.timeframes import DAY_MS, Timeframe
+
+# 2022-01-01 00:00 UTC, a boundary of every timeframe.
+START_MS = 1_640_995_200_000
+TWO_YEAR_CANDLE_COUNT = 35_040
+MARKET_DATA_DIRECTORY = (
+    Path(os.environ["DEV_MARKET_DATA_DIR"]) if os.environ.get("DEV_MARKET_DATA_DIR") else None
+)
+OPERAND_RANGES = {Unit.OSCILLATOR: (20, 80), Unit.RATIO: (0.5, 2), Unit.MACD: (0, 0)}
+
+
+def create_candles(
+    rows: Sequence[Sequence[float]],
+    timeframe: Timeframe = Timeframe.ONE_HOUR,
+    start_ms: int = START_MS,
+    volumes: Sequence[float] | None = None,
+) -> Candles:
+    """Return successive candles from (open, high, low, close) rows."""
+    opens, highs, lows, closes = np.array(rows, np.float64).reshape(-1, 4).T.copy()
+    if np.any(highs < np.maximum(opens, closes)) or np.any(lows > np.minimum(opens, closes)):
+        raise ValueError(f"rows holds an impossible candle: {rows}")
+    open_time = start_ms + np.arange(len(rows)) * timeframe.duration_ms
+    volume = np.ones(len(rows)) if volumes is None else np.array(volumes, np.float64)
+    return Candles(timeframe, open_time, opens, highs, lows, closes, volume)
+
+
+def create_flat_candles(closes: Sequence[float], **options: Any) -> Candles:
+    """Return candles whose four prices all equal the close."""
+    return create_candles([(close,) * 4 for close in closes], **options)
+
+
+def remove_candles(candles: Candles, index_range: slice) -> Candles:
+    columns = (np.delete(column, index_range) for column in candles.columns)
+    return Candles(candles.timeframe, *columns)
+
+
+def scale_prices(candles: Candles, factor: float | np.ndarray) -> Candles:
+    prices = (column * factor for column in candles.columns[1:5])
+    open_price, high, low, close = prices
+    return Candles(
+        candles.timeframe, candles.open_time, open_price, high, low, close, candles.volume
+    )
+
+
+def generate_candles(
+    seed: int, count: int, start_ms: int = START_MS, volatility: float = 0.006
+) -> Candles:
+    """Return a 30m random walk from 100 with no expected gain, fat tails and opening gaps."""
+    generator = np.random.default_rng(seed)
+    step_count = 6
+    steps = generator.standard_t(5, (count, step_count)) * volatility / np.sqrt(step_count * 5 / 3)
+    steps[:, 0] *= 0.2
+    paths = 100 * np.cumprod(1 + steps).reshape(count, step_count)
+    return Candles(
+        timeframe=Timeframe.THIRTY_MINUTES,
+        open_time=start_ms + np.arange(count) * Timeframe.THIRTY_MINUTES.duration_ms,
+        open=paths[:, 0].copy(),
+        high=paths.max(axis=1),
+        low=paths.min(axis=1),
+        close=paths[:, -1].copy(),
+        volume=generator.lognormal(6, 0.6, count),
+    )
+
+
+def read_candle_file(path: Path, timeframe: Timeframe) -> Candles:
+    times, *columns = np.loadtxt(path, delimiter=",", skiprows=1, usecols=range(6)).T.copy()
+    return Candles(timeframe, times.astype(np.int64), *columns)
+
+
+@cache
+def load_recorded_candles(symbol: str) -> Candles:
+    """Return a coin's recorded 30m candles, from after its latest gap of more than a day."""
+    if MARKET_DATA_DIRECTORY is None:
+        raise RuntimeError("DEV_MARKET_DATA_DIR is not set")
+    path = MARKET_DATA_DIRECTORY / "candles" / f"{symbol}-30m.csv.gz"
+    candles = read_candle_file(path, Timeframe.THIRTY_MINUTES)
+    gap_indexes = np.flatnonzero(candles.open_time[1:] - candles.close_time[:-1] > DAY_MS)
+    return candles[gap_indexes[-1] + 1 :] if len(gap_indexes) else candles
+
+
+def create_condition(
+    indicator: str, comparator: str, operand: float | str, timeframe: str = "1h"
+) -> Condition:
+    """Return a condition; a string `operand` names an indicator."""
+    return Condition.model_validate(
+        {
+            "indicator": indicator,
+            "timeframe": timeframe,
+            "comparator": comparator,
+            "operand": {"indicator" if isinstance(operand, str) else "value": operand},
+        }
+    )
+
+
+def create_rules(
+    *conditions: Condition,
+    direction: Direction = Direction.LONG,
+    filters: MarketFilters = NO_FILTERS,
+    exit_conditions: Sequence[Condition] = (),
+    **exit_limits: Any,
+) -> StrategyRules:
+    """Return rules with one entry group of `conditions`, and at most one exit group."""
+    exit_groups = [ConditionGroup(conditions=list(exit_conditions))] if exit_conditions else []
+    return StrategyRules(
+        direction=direction,
+        entry_groups=[ConditionGroup(conditions=list(conditions))],
+        filters=filters,
+        exits=Exits(conditions=exit_groups, **exit_limits),
+    )
+
+
+def generate_condition(generator: random.Random, timeframes: Sequence[Timeframe]) -> Condition:
+    """Return a condition that does not depend on the price scale."""
+    indicator = generator.choice([item for item in Indicator if item is not Indicator.VOLUME])
+    peers = [item for item in Indicator if item.unit is indicator.unit and item is not indicator]
+    operand: float | str
+    if indicator.unit is Unit.PRICE or (peers and generator.random() < 0.3):
+        operand = generator.choice(peers)
+    else:
+        operand = round(generator.uniform(*OPERAND_RANGES[indicator.unit]), 1)
+    comparator = generator.choice(list(Comparator))
+    return create_condition(indicator, comparator, operand, generator.choice(timeframes))
+
+
+def generate_rules(
+    generator: random.Random, timeframes: Sequence[Timeframe] = tuple(Timeframe)
+) -> StrategyRules:
+    """Return valid rules without market filters, drawing on every indicator and exit."""
+
+    def generate_groups(count: int) -> list[ConditionGroup]:
+        return [
+            ConditionGroup(
+                conditions=[
+                    generate_condition(generator, timeframes)
+                    for _ in range(generator.randint(1, 2))
+                ]
+            )
+            for _ in range(count)
+        ]
+
+    limits: dict[str, Any] = {
+        "take_profit_pct": round(generator.uniform(0.3, 5), 1),
+        "stop_loss_pct": round(generator.uniform(0.3, 5), 1),
+        "trailing_pct": round(generator.uniform(0.3, 5), 1),
+        "max_bars": generator.randint(1, 30),
+    }
+    exit_groups = generate_groups(generator.randint(0, 1))
+    names = generator.sample(list(limits), generator.randint(0 if exit_groups else 1, len(limits)))
+    return StrategyRules(
+        direction=generator.choice(list(Direction)),
+        entry_groups=generate_groups(generator.randint(1, 2)),
+        filters=NO_FILTERS,
+        exits=Exits(conditions=exit_groups, **{name: limits[name] for name in names}),
+    )
