@@ -114,6 +114,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("password_hash IS NOT NULL"),
     )
     op.create_table(
+        "favorites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["symbol"],
+            ["coins.symbol"],
+            name=op.f("favorites_symbol_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("favorites_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "symbol", name=op.f("favorites_pkey")),
+    )
+    op.create_table(
         "password_resets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -318,9 +336,140 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'live'"),
     )
     op.create_index(op.f("strategies_user_id_idx"), "strategies", ["user_id"], unique=False)
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("strategy_id", sa.Uuid(), nullable=True),
+        sa.Column("strategy_name", sa.Text(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column("base", sa.Text(), nullable=False),
+        sa.Column(
+            "timeframe",
+            sa.Enum("30m", "1h", "4h", name="timeframe", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "direction",
+            sa.Enum("long", "short", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("entry", "exit", name="transitionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("candle_time", sa.BigInteger(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column(
+            "exit_reason",
+            sa.Enum(
+                "signal",
+                "tp",
+                "sl",
+                "trailing",
+                "time",
+                name="exitreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("round_trip_pct", sa.Double(), nullable=True),
+        sa.Column("stop_price", sa.Numeric(), nullable=True),
+        sa.Column("target_price", sa.Numeric(), nullable=True),
+        sa.Column("is_late", sa.Boolean(), nullable=False),
+        sa.Column(
+            "sent_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.Column("is_read", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["strategy_id"],
+            ["strategies.id"],
+            name=op.f("alerts_strategy_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("alerts_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("alerts_pkey")),
+        sa.UniqueConstraint(
+            "strategy_id",
+            "candle_time",
+            name=op.f("alerts_strategy_id_candle_time_key"),
+        ),
+    )
+    op.create_index(
+        op.f("alerts_user_id_sequence_idx"),
+        "alerts",
+        ["user_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "alert_deliveries",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("push", "chat", name="alertchannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("priority", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "retrying",
+                "sent",
+                "failed",
+                "cancelled",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="pending",
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "reached_addresses",
+            sa.ARRAY(sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["alerts.id"],
+            name=op.f("alert_deliveries_alert_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "channel", name=op.f("alert_deliveries_pkey")),
+    )
+    op.create_index(
+        "alert_deliveries_due_idx",
+        "alert_deliveries",
+        ["channel", "priority", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "alert_deliveries_due_idx",
+        table_name="alert_deliveries",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("alert_deliveries")
+    op.drop_index(op.f("alerts_user_id_sequence_idx"), table_name="alerts")
+    op.drop_table("alerts")
     op.drop_index(op.f("strategies_user_id_idx"), table_name="strategies")
     op.drop_index(
         op.f("strategies_symbol_idx"),
@@ -333,6 +482,7 @@ def downgrade() -> None:
     op.drop_index(op.f("push_tokens_user_id_idx"), table_name="push_tokens")
     op.drop_table("push_tokens")
     op.drop_table("password_resets")
+    op.drop_table("favorites")
     op.drop_index(
         op.f("users_email_idx"),
         table_name="users",
