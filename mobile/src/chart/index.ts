@@ -1,0 +1,3 @@
+export * from './CandlestickChart';
+export { getChartHeight } from './layout';
+export * from './protocol';

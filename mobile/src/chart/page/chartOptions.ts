@@ -1,0 +1,42 @@
+import { CrosshairMode, type ChartOptions, type DeepPartial, type Time } from 'lightweight-charts';
+
+import type { ThemeColors } from '@/theme';
+
+import { TIME_AXIS_HEIGHT } from '../layout';
+import { convertFromChartTime } from './localTimeScale';
+import { formatCandleTime } from './timeLabels';
+
+export const FONT_FAMILY = "'JetBrains Mono', monospace";
+export const FONT_SIZE = 11;
+
+export function buildChartOptions(colors: ThemeColors): DeepPartial<ChartOptions> {
+  const crosshairLine = { color: colors.textTertiary, labelBackgroundColor: colors.textPrimary };
+  return {
+    autoSize: true,
+    layout: {
+      background: { color: colors.background },
+      textColor: colors.textTertiary,
+      fontFamily: FONT_FAMILY,
+      fontSize: FONT_SIZE,
+      panes: { enableResize: false, separatorColor: colors.divider },
+      // ChartAttribution shows the notice and the link, where they can open the browser.
+      attributionLogo: false,
+    },
+    grid: { vertLines: { visible: false }, horzLines: { visible: false } },
+    crosshair: { mode: CrosshairMode.Normal, vertLine: crosshairLine, horzLine: crosshairLine },
+    rightPriceScale: { borderVisible: false, entireTextOnly: true },
+    timeScale: {
+      borderColor: colors.divider,
+      minimumHeight: TIME_AXIS_HEIGHT,
+      minBarSpacing: 0.1,
+      allowBoldLabels: false,
+      fixLeftEdge: true,
+      fixRightEdge: true,
+      lockVisibleTimeRangeOnResize: true,
+    },
+    localization: { timeFormatter: (time: Time) => formatCandleTime(convertFromChartTime(time)) },
+    // Vertical drags and the vertical wheel belong to the screen around the chart.
+    handleScroll: { vertTouchDrag: false },
+    handleScale: { mouseWheel: false, axisPressedMouseMove: { time: true, price: false } },
+  };
+}
