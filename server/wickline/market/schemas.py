@@ -1,8 +1,13 @@
-from pydantic import Field
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field
 
 from wickline.engine.labels import Label, Trend
 from wickline.engine.timeframes import Timeframe
 from wickline.schema import ApiModel, FixedDecimal
+
+# A candle has no label while its indicators warm up, which users see as neutral.
+DisplayLabel = Annotated[Label, BeforeValidator(lambda label: label or Label.NEUTRAL)]
 
 
 class CoinSummary(ApiModel):
@@ -36,7 +41,7 @@ class IndicatorValues(ApiModel):
     vwap: float | None
     adx: float | None
     relative_volume: float | None
-    label: Label
+    label: DisplayLabel
 
 
 class IndicatorSnapshot(IndicatorValues):
@@ -68,7 +73,7 @@ class CoinDetail(ApiModel):
 class TimeframeReading(ApiModel):
     timeframe: Timeframe
     close_time: int
-    label: Label
+    label: DisplayLabel
     rsi: float | None
 
 
@@ -82,7 +87,7 @@ class MarketStateSummary(ApiModel):
     """The Bitcoin trend and the breadth at the 4h close at `time`."""
 
     time: int
-    btc_trend: Trend | None
+    btc_trend: Trend
     breadth_up_pct: float | None
     breadth_down_pct: float | None
 

@@ -1,0 +1,109 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request, Response
+
+from wickline.accounts.dependencies import CurrentUser
+from wickline.core.dependencies import DatabaseSession
+from wickline.core.errors import InvalidFieldError
+from wickline.engine.timeframes import Timeframe
+from wickline.market.chart import CandlePage, list_chart_candles
+from wickline.market.coins import get_coin, list_ranked_coins
+from wickline.market.latest_snapshots import list_coin_snapshots, list_ranked_snapshots
+from wickline.market.response_cache import create_cached_response
+from wickline.market.schemas import (
+    ChartCandle,
+    CoinDetail,
+    CoinSummary,
+    IndicatorSnapshot,
+    MarketOverview,
+    ScreenerRow,
+)
+from wickline.market.screener import build_market_overview, build_screener_rows
+from wickline.market.versions import get_coins_version, get_snapshots_version
+from wickline.plans.limits import require_timeframes
+from wickline.schema import Symbol
+
+DEFAULT_CANDLE_COUNT = 300
+MAX_CANDLE_COUNT = 1000
+MAX_TIME_MS = 10**14
+
+TimeQuery = Annotated[int | None, Query(ge=0, le=MAX_TIME_MS)]
+
+router = APIRouter(tags=["market"])
+
+
+@router.get("/market")
+def get_market_overview(session: DatabaseSession, _: CurrentUser) -> MarketOverview:
+    return build_market_overview(session)
+
+
+@router.get("/screener", response_model=list[ScreenerRow])
+def list_screener_rows(request: Request, session: DatabaseSession, user: CurrentUser) -> Response:
+    """Each ranked coin with its label and RSI on every timeframe of the user's plan."""
+    timeframes = tuple(user.limits.timeframes)
+    return create_cached_response(
+        request,
+        (timeframes, get_coins_version(session)),
+        lambda: build_screener_rows(session, timeframes),
+    )
+
+
+@router.get("/coins", response_model=list[CoinSummary])
+def list_coins(request: Request, session: DatabaseSession, _: CurrentUser) -> Response:
+    """The ranked coins, by rank."""
+    return create_cached_response(
+        request,
+        get_coins_version(session),
+        lambda: [CoinSummary.model_validate(coin) for coin in list_ranked_coins(session)],
+    )
+
+
+@router.get("/coins/{symbol}")
+def get_coin_detail(symbol: Symbol, session: DatabaseSession, user: CurrentUser) -> CoinDetail:
+    """A coin, ranked or not, with its newest snapshot on every timeframe of the user's plan."""
+    coin = get_coin(session, symbol)
+    snapshots = list_coin_snapshots(session, symbol, user.limits.timeframes)
+    return CoinDetail.model_validate({"coin": coin, "snapshots": snapshots})
+
+
+@router.get("/snapshots", response_model=list[IndicatorSnapshot])
+def list_indicator_snapshots(
+    tf: Timeframe, request: Request, session: DatabaseSession, user: CurrentUser
+) -> Response:
+    """The newest snapshot of each ranked coin, by rank."""
+    require_timeframes(user.plan, [tf])
+    return create_cached_response(
+        request,
+        (tf, get_snapshots_version(session)),
+        lambda: [
+            IndicatorSnapshot.model_validate(row) for row in list_ranked_snapshots(session, tf)
+        ],
+    )
+
+
+@router.get("/candles", response_model=list[ChartCandle])
+def list_candles(
+    symbol: Symbol,
+    tf: Timeframe,
+    request: Request,
+    session: DatabaseSession,
+    user: CurrentUser,
+    limit: Annotated[int, Query(ge=1, le=MAX_CANDLE_COUNT)] = DEFAULT_CANDLE_COUNT,
+    before: TimeQuery = None,
+    around: TimeQuery = None,
+) -> Response:
+    """Closed candles with their indicators, oldest first.
+
+    The page holds the newest candles, those that open before `before`, or those around `around`.
+    A page of fewer than `limit` candles begins at the start of the coin's series.
+    """
+    require_timeframes(user.plan, [tf])
+    if before is not None and around is not None:
+        raise InvalidFieldError("around", "cannot be combined with before")
+    coin = get_coin(session, symbol)
+    page = CandlePage(limit, before, around)
+    return create_cached_response(
+        request,
+        (coin.series_id, coin.last_close_time, tf, page),
+        lambda: list_chart_candles(session, symbol, tf, page),
+    )
