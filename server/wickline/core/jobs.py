@@ -112,8 +112,8 @@ def execute_job(
 ) -> None:
     """Run the job `job_id`, unless it is finished, deleted or claimed by another worker.
 
-    `compute_result` only reads, and may run again after a crash. `store_result` commits at most
-    once, together with the status `done`.
+    `compute_result` may run again after a crash, so it must be idempotent. `store_result` runs
+    with the job's row locked, and commits at most once, together with the status `done`.
     """
     claim = _claim_job(model, UUID(job_id))
     if claim is None:
