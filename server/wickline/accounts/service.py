@@ -1,0 +1,58 @@
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from wickline.accounts.models import User
+from wickline.accounts.passwords import hash_password, verify_password
+from wickline.accounts.schemas import SessionsRevokedEvent
+from wickline.accounts.tokens import InvalidSessionError
+from wickline.core.clock import get_wall_time
+from wickline.core.errors import ConflictError, UnauthorizedError
+from wickline.core.events import publish_after_commit
+
+
+def find_password_user(session: Session, email: str) -> User | None:
+    return session.scalar(select(User).where(User.email == email, User.password_hash.is_not(None)))
+
+
+def register_user(session: Session, *, email: str, password: str) -> User:
+    user = session.scalar(
+        insert(User)
+        .values(email=email, password_hash=hash_password(password))
+        .on_conflict_do_nothing()
+        .returning(User)
+    )
+    if user is None:
+        raise ConflictError("email_taken", "This email already has an account. Sign in instead.")
+    return user
+
+
+def authenticate_password(session: Session, *, email: str, password: str) -> User:
+    user = find_password_user(session, email)
+    is_valid = verify_password(password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise UnauthorizedError("invalid_credentials", "The email or password is wrong.")
+    return user
+
+
+def lock_user(session: Session, user: User) -> None:
+    """Reload `user` and hold its row until commit, to serialize checks of the plan's limits."""
+    session.flush()
+    # FOR NO KEY UPDATE doesn't block inserts of rows that reference the user.
+    locked = session.get(User, user.id, with_for_update={"key_share": True}, populate_existing=True)
+    if locked is None:
+        raise InvalidSessionError
+
+
+def accept_disclaimer(user: User) -> None:
+    user.disclaimer_accepted_at = user.disclaimer_accepted_at or get_wall_time()
+
+
+def disconnect_sockets(session: Session, user: User) -> None:
+    publish_after_commit(session, SessionsRevokedEvent(type="sessionsRevoked"), user_id=user.id)
+
+
+def delete_user(session: Session, user: User) -> None:
+    """Delete `user` and, by cascade, every row of theirs. Queued tasks then find nothing to do."""
+    session.delete(user)
+    disconnect_sockets(session, user)
