@@ -39,7 +39,7 @@ def get_strategy(session: Session, user: User, strategy_id: UUID) -> Strategy:
 
 
 def lock_strategy(session: Session, user: User, strategy_id: UUID) -> Strategy:
-    """Return the strategy once no evaluation or other request holds it, and hold it until commit."""
+    """Return the strategy, holding its row lock until commit."""
     statement = select_for_update().where(Strategy.id == strategy_id, Strategy.user_id == user.id)
     return _require_owner(session.scalar(statement), user)
 
