@@ -1,0 +1,6 @@
+export * from './ConditionRow';
+export * from './conditions';
+export * from './exits';
+export * from './filters';
+export * from './indicators';
+export * from './sentences';
