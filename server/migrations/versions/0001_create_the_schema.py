@@ -413,6 +413,73 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "backtest_runs",
+        sa.Column("strategy_id", sa.Uuid(), nullable=False),
+        sa.Column("source_run_id", sa.Uuid(), nullable=True),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column(
+            "rules_document",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("months", sa.BigInteger(), nullable=False),
+        sa.Column("end_time", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "result",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "done",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "heartbeat_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_run_id"],
+            ["backtest_runs.id"],
+            name=op.f("backtest_runs_source_run_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["strategy_id"],
+            ["strategies.id"],
+            name=op.f("backtest_runs_strategy_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("backtest_runs_pkey")),
+        sa.UniqueConstraint(
+            "source_run_id",
+            "symbol",
+            name=op.f("backtest_runs_source_run_id_symbol_key"),
+        ),
+    )
+    op.create_index(op.f("backtest_runs_status_idx"), "backtest_runs", ["status"], unique=False)
+    op.create_index(
+        op.f("backtest_runs_strategy_id_idx"),
+        "backtest_runs",
+        ["strategy_id"],
+        unique=False,
+    )
+    op.create_table(
         "alert_deliveries",
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -459,15 +526,111 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
+    op.create_table(
+        "comparisons",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "result",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "done",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "heartbeat_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["backtest_runs.id"],
+            name=op.f("comparisons_run_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("comparisons_pkey")),
+        sa.UniqueConstraint("run_id", name=op.f("comparisons_run_id_key")),
+    )
+    op.create_index(op.f("comparisons_status_idx"), "comparisons", ["status"], unique=False)
+    op.create_table(
+        "significance_tests",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "result",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "done",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "heartbeat_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["backtest_runs.id"],
+            name=op.f("significance_tests_run_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("significance_tests_pkey")),
+        sa.UniqueConstraint("run_id", name=op.f("significance_tests_run_id_key")),
+    )
+    op.create_index(
+        op.f("significance_tests_status_idx"),
+        "significance_tests",
+        ["status"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("significance_tests_status_idx"), table_name="significance_tests")
+    op.drop_table("significance_tests")
+    op.drop_index(op.f("comparisons_status_idx"), table_name="comparisons")
+    op.drop_table("comparisons")
     op.drop_index(
         "alert_deliveries_due_idx",
         table_name="alert_deliveries",
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("alert_deliveries")
+    op.drop_index(op.f("backtest_runs_strategy_id_idx"), table_name="backtest_runs")
+    op.drop_index(op.f("backtest_runs_status_idx"), table_name="backtest_runs")
+    op.drop_table("backtest_runs")
     op.drop_index(op.f("alerts_user_id_sequence_idx"), table_name="alerts")
     op.drop_table("alerts")
     op.drop_index(op.f("strategies_user_id_idx"), table_name="strategies")
