@@ -14,6 +14,7 @@ from wickline.engine.arrays import RELATIVE_TOLERANCE, BoolArray, FloatArray, In
 
 FEE_RATE = 0.001
 MIN_EQUITY = 1e-9
+MIN_DEVIATION_PCT = 0.01
 
 # Indexes into `simulation.PositionPhase` and `simulation.ExitReason`.
 FLAT, ENTRY_PENDING, OPEN, EXIT_PENDING = range(4)
@@ -238,3 +239,25 @@ def score_shifted_entries(
         trade_count, state = simulate_bars(bars, shifted, exit_signals, exits, FLAT_STATE, trades)
         scores[index] = compute_log_return(bars, exits.sign, trades[:trade_count], state)
     return scores
+
+
+@njit(cache=True, nogil=True)
+def score_exit_sets(
+    bars: Bars, entry_signals: BoolArray, exit_table: FloatArray
+) -> tuple[IntArray, FloatArray]:
+    """Return the trade count and the t-statistic of the trades' mean return, per exit set.
+
+    Each row of `exit_table` holds the fields of one `ExitParameters`.
+    """
+    exit_signals = np.zeros_like(entry_signals)
+    trades = allocate_trades(len(entry_signals))
+    trade_counts = np.zeros(len(exit_table), np.int64)
+    scores = np.zeros(len(exit_table))
+    for index, row in enumerate(exit_table):
+        exits = ExitParameters(row[0], row[1], row[2], row[3], row[4])
+        count, _ = simulate_bars(bars, entry_signals, exit_signals, exits, FLAT_STATE, trades)
+        trade_counts[index] = count
+        if count > 0:
+            pcts = trades["pct"][:count]
+            scores[index] = np.sqrt(count) * pcts.mean() / max(pcts.std(), MIN_DEVIATION_PCT)
+    return trade_counts, scores
