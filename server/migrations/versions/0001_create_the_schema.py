@@ -132,6 +132,70 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "symbol", name=op.f("favorites_pkey")),
     )
     op.create_table(
+        "finder_jobs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("long", "short", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "timeframe",
+            sa.Enum("30m", "1h", "4h", name="timeframe", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column(
+            "summary",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "candidates",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "done",
+                "failed",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "heartbeat_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("finder_jobs_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("finder_jobs_pkey")),
+    )
+    op.create_index(op.f("finder_jobs_status_idx"), "finder_jobs", ["status"], unique=False)
+    op.create_index(
+        op.f("finder_jobs_user_id_month_idx"),
+        "finder_jobs",
+        ["user_id", "month"],
+        unique=False,
+    )
+    op.create_table(
         "password_resets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -645,6 +709,9 @@ def downgrade() -> None:
     op.drop_index(op.f("push_tokens_user_id_idx"), table_name="push_tokens")
     op.drop_table("push_tokens")
     op.drop_table("password_resets")
+    op.drop_index(op.f("finder_jobs_user_id_month_idx"), table_name="finder_jobs")
+    op.drop_index(op.f("finder_jobs_status_idx"), table_name="finder_jobs")
+    op.drop_table("finder_jobs")
     op.drop_table("favorites")
     op.drop_index(
         op.f("users_email_idx"),
