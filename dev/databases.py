@@ -55,14 +55,17 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
     return psycopg.connect(maintenance_url, autocommit=True, connect_timeout=5)
 
 
+def build_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
 def prepare_database(database_url: str) -> None:
     """Create the database when it is missing, and migrate it."""
     name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
+    command.upgrade(build_alembic_config(database_url), "head")
 
 
 def clear_redis_namespace(storage: Storage) -> None:

@@ -133,7 +133,8 @@ def test_an_expired_token_is_refused(client, user, monkeypatch):
 
 
 def test_a_token_signed_with_another_secret_is_refused(client, user):
-    token = jwt.encode({"sub": str(user.id), "version": 0, "exp": 2**32}, "another secret" * 3)
+    key = jwt.Key.load("another secret" * 3, "HS256")
+    token = jwt.encode({"sub": str(user.id), "version": 0, "exp": 2**32}, key, "HS256")
 
     assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 

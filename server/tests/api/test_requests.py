@@ -7,6 +7,8 @@ from wickline.api import create_routed_app
 
 PUBLIC_OPERATIONS = {
     "GET /features",
+    "GET /health",
+    "GET /health/ready",
     "GET /plans",
     "POST /auth/login",
     "POST /auth/password-reset",
@@ -14,6 +16,8 @@ PUBLIC_OPERATIONS = {
     "POST /auth/register",
     "POST /auth/social",
     "POST /auth/social/nonce",
+    "POST /chat-bridge/link-codes",
+    "POST /push-tokens/revocations",
 }
 OPERATIONS = {
     f"{method.upper()} {path}"

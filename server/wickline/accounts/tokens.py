@@ -28,6 +28,10 @@ class Authentication:
     expires_at: datetime
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def issue_token(user: User) -> str:
     claims = {
         "sub": str(user.id),
@@ -35,14 +39,14 @@ def issue_token(user: User) -> str:
         "plan": user.plan,
         "exp": get_wall_time() + TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, get_settings().jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(session: Session, token: str) -> Authentication:
     try:
         claims = jwt.decode(
             token,
-            get_settings().jwt_secret.get_secret_value(),
+            load_signing_key(),
             [TOKEN_ALGORITHM],
             options={"require": ["sub", "version", "exp"]},
         )

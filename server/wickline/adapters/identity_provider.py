@@ -4,11 +4,11 @@ import time
 from dataclasses import dataclass
 
 import httpx2
+from authlib.oauth2.claims import ClaimsOption
 from authlib.oidc.core import CodeIDToken
 from joserfc import jwt
 from joserfc.errors import InvalidKeyIdError, JoseError
 from joserfc.jwk import KeySet
-from joserfc.jwt import ClaimsOption
 
 SIGNATURE_ALGORITHMS = ["RS256", "PS256", "ES256"]
 CLOCK_LEEWAY_SECONDS = 60
