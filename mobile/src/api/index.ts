@@ -1,0 +1,12 @@
+export { useIsForeground, useIsOnline } from './connectivity';
+export { createId } from './createId';
+export {
+  ApiError,
+  getErrorMessage,
+  getFieldError,
+  isLimitError,
+  isUnreachableError,
+} from './errors';
+export { requestData, sendRequest } from './requests';
+export { useServerEvent } from './serverEvents';
+export { useIsSocketConnected } from './useSocketConnection';

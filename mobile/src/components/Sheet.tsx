@@ -1,0 +1,151 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, MAX_CONTENT_WIDTH, radii, SHEET_ANIMATION_MS, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  /** Pass false for a tall sheet whose content brings its own BottomSheetFlatList. */
+  scroll?: boolean;
+}
+
+const ANIMATION = { duration: SHEET_ANIMATION_MS };
+const TALL_SNAP_POINTS = ['90%'];
+
+/** The Modal supplies Android back, Escape and focus containment, and keeps the React context. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={() => props.onClose()}
+    >
+      <GestureHandlerRootView>
+        <IsInSheetContext value>
+          <SheetPanel {...props} />
+        </IsInSheetContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  onClose,
+  title,
+  footer,
+  scroll = true,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
+  const content = (
+    <>
+      <Row style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.fill}>
+          {title}
+        </Text>
+        <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
+      </Row>
+      {children}
+      {footer && <Row wrap>{footer}</Row>}
+    </>
+  );
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      enableDynamicSizing={scroll}
+      snapPoints={scroll ? undefined : TALL_SNAP_POINTS}
+      enablePanDownToClose
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + spacing.lg}
+      onClose={onClose}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+    >
+      {scroll ? (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={contentStyle}>{content}</View>
+        </BottomSheetScrollView>
+      ) : (
+        <View style={[contentStyle, styles.fill]}>{content}</View>
+      )}
+    </BottomSheet>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+  header: { marginRight: -spacing.md, marginBottom: -spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,5 @@
+import { StackHeader, Screen } from '@/components';
+
+export function PaywallScreen() {
+  return <Screen header={<StackHeader title="Plans" />} />;
+}

@@ -1,0 +1,5 @@
+import { StackHeader, Screen } from '@/components';
+
+export function LicencesScreen() {
+  return <Screen header={<StackHeader title="Licences" />} />;
+}

@@ -1,0 +1,4 @@
+export * from './account';
+export * from './serverFeatures';
+export * from './sessionStore';
+export * from './userStorage';

@@ -1,0 +1,16 @@
+// Browsers have no keychain, so the web client keeps the token in localStorage.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const TOKEN_KEY = 'wickline.accessToken';
+
+export function readToken(): Promise<string | null> {
+  return AsyncStorage.getItem(TOKEN_KEY);
+}
+
+export function writeToken(token: string): Promise<void> {
+  return AsyncStorage.setItem(TOKEN_KEY, token);
+}
+
+export function deleteToken(): Promise<void> {
+  return AsyncStorage.removeItem(TOKEN_KEY);
+}

@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './apiMock';
+export * from './render';
+export * from './services';

@@ -1,0 +1,5 @@
+export * from './appearanceStore';
+export * from './colors';
+export * from './layout';
+export * from './ThemeProvider';
+export * from './typography';
