@@ -3,6 +3,8 @@ from typing import Annotated, Literal
 from pydantic import Field, RootModel
 
 from wickline.accounts.schemas import AccountChangedEvent, SessionsRevokedEvent
+from wickline.alerts.schemas import AlertChannelsChangedEvent, AlertsChangedEvent
+from wickline.live.schemas import LiveEvaluatedEvent
 from wickline.market.events import CandlesClosedEvent, MarketChangedEvent, PricesEvent
 from wickline.schema import PRINTABLE, ApiModel, create_text_constraints
 
@@ -28,6 +30,9 @@ class ServerEvent(RootModel[object]):
         | PricesEvent
         | CandlesClosedEvent
         | MarketChangedEvent
+        | LiveEvaluatedEvent
+        | AlertsChangedEvent
+        | AlertChannelsChangedEvent
         | AccountChangedEvent
         | SessionsRevokedEvent,
         Field(discriminator="type"),

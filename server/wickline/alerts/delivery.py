@@ -1,0 +1,124 @@
+"""Sends stored alerts. The delivery rows are the queue; a task only prompts a worker to read it."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.orm import Session
+
+from wickline.adapters.notifications import SendResult
+from wickline.alerts.destinations import (
+    Destination,
+    load_destinations,
+    remove_destination,
+    send_notifications,
+)
+from wickline.alerts.events import publish_alerts_changed
+from wickline.alerts.messages import build_notification
+from wickline.alerts.models import Alert, AlertChannel, Delivery, DeliveryStatus
+from wickline.core.clock import get_wall_time
+from wickline.core.database import open_transaction
+from wickline.core.queue import Queue, enqueue_task
+
+DELIVER_TASK = "alerts.deliver_due_alerts"
+CHANNEL_QUEUES = {AlertChannel.PUSH: Queue.PUSH, AlertChannel.CHAT: Queue.CHAT}
+
+BATCH_SIZE = 16
+MAX_ATTEMPT_COUNT = 48
+MAX_RETRY_DELAY_SECONDS = 300
+
+
+def enqueue_delivery(channel: AlertChannel) -> None:
+    enqueue_task(DELIVER_TASK, channel.value, queue=CHANNEL_QUEUES[channel])
+
+
+def build_due_filter(channel: AlertChannel) -> ColumnElement[bool]:
+    return (Delivery.channel == channel) & (Delivery.next_attempt_at <= get_wall_time())
+
+
+def has_due_deliveries(session: Session, channel: AlertChannel) -> bool:
+    return bool(session.scalar(select(exists().where(build_due_filter(channel)))))
+
+
+def deliver_next_batch(channel: AlertChannel) -> None:
+    """Attempt the most urgent due deliveries of `channel`.
+
+    Their rows stay locked while they are sent: other workers skip them, and they are due again
+    as soon as this worker dies.
+    """
+    with open_transaction() as session:
+        batch = claim_batch(session, channel)
+        if not batch:
+            return
+        if len(batch) == BATCH_SIZE:
+            enqueue_delivery(channel)
+        dead_destinations = attempt_deliveries(session, channel, batch)
+
+    # Account deletion locks these rows before the delivery rows, so holding both could deadlock.
+    for destination in dead_destinations:
+        with open_transaction() as session:
+            remove_destination(session, destination)
+
+
+def claim_batch(session: Session, channel: AlertChannel) -> list[tuple[Delivery, Alert]]:
+    rows = session.execute(
+        select(Delivery, Alert)
+        .join(Alert)
+        .where(build_due_filter(channel))
+        .order_by(Delivery.priority, Delivery.next_attempt_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=Delivery, skip_locked=True)
+    )
+    return [(delivery, alert) for delivery, alert in rows]
+
+
+def attempt_deliveries(
+    session: Session, channel: AlertChannel, batch: Sequence[tuple[Delivery, Alert]]
+) -> set[Destination]:
+    """Send `batch` and record the results. Return the destinations that no longer exist."""
+    destinations = load_destinations(session, channel, {alert.user_id for _, alert in batch})
+    requests = [
+        (destination, build_notification(alert))
+        for delivery, alert in batch
+        for destination in destinations.get(alert.user_id, [])
+        if destination.address not in delivery.reached_addresses
+    ]
+    results_by_alert: dict[UUID, dict[str, SendResult]] = defaultdict(dict)
+    dead_destinations = set()
+    for (destination, notification), result in zip(
+        requests, send_notifications(requests), strict=True
+    ):
+        results_by_alert[notification.id][destination.address] = result
+        if result is SendResult.DESTINATION_GONE:
+            dead_destinations.add(destination)
+
+    for delivery, alert in batch:
+        previous_status = delivery.status
+        record_attempt(delivery, results_by_alert[alert.id])
+        if delivery.status is not previous_status:
+            publish_alerts_changed(session, [alert.user_id])
+    return dead_destinations
+
+
+def record_attempt(delivery: Delivery, results: dict[str, SendResult]) -> None:
+    """Apply `results`, by address. One reached destination makes the channel's status `sent`."""
+    delivery.attempt_count += 1
+    reached_addresses = delivery.reached_addresses + [
+        address for address, result in results.items() if result is SendResult.ACCEPTED
+    ]
+    will_retry = SendResult.FAILED in results.values() and (
+        delivery.attempt_count < MAX_ATTEMPT_COUNT
+    )
+
+    if reached_addresses:
+        delivery.status = DeliveryStatus.SENT
+    elif will_retry:
+        delivery.status = DeliveryStatus.RETRYING
+    else:
+        delivery.status = DeliveryStatus.FAILED if results else DeliveryStatus.CANCELLED
+
+    retry_delay = timedelta(seconds=min(2**delivery.attempt_count, MAX_RETRY_DELAY_SECONDS))
+    delivery.next_attempt_at = get_wall_time() + retry_delay if will_retry else None
+    delivery.reached_addresses = reached_addresses if will_retry else []

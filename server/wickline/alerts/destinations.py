@@ -1,0 +1,111 @@
+"""Where a user's alerts go now: each registered device, and the linked chat."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.orm import Session
+
+from wickline.accounts.models import PushPlatform, PushToken, User
+from wickline.adapters.chat_bridge import send_chat_message
+from wickline.adapters.notifications import Notification, SendResult
+from wickline.adapters.push_gateway import send_push
+from wickline.alerts.events import publish_channels_changed
+from wickline.alerts.models import AlertChannel
+from wickline.core.settings import get_settings
+
+MAX_CONCURRENT_REQUESTS = 128
+
+request_executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, thread_name_prefix="delivery")
+
+
+@dataclass(frozen=True, slots=True)
+class Device:
+    user_id: UUID
+    address: str
+    platform: PushPlatform
+
+    def send_notification(self, notification: Notification) -> SendResult:
+        return send_push(self.address, self.platform, notification)
+
+
+@dataclass(frozen=True, slots=True)
+class Chat:
+    user_id: UUID
+    address: str
+
+    def send_notification(self, notification: Notification) -> SendResult:
+        return send_chat_message(self.address, notification)
+
+
+Destination = Device | Chat
+
+
+def is_channel_available(channel: AlertChannel) -> bool:
+    settings = get_settings()
+    url = settings.push_gateway_url if channel is AlertChannel.PUSH else settings.chat_bridge_url
+    return url is not None
+
+
+def list_devices(session: Session, user_ids: Collection[UUID]) -> Sequence[Destination]:
+    rows = session.execute(
+        select(PushToken.user_id, PushToken.token, PushToken.platform)
+        .join(User)
+        .where(User.id.in_(user_ids), User.push_enabled)
+    )
+    return [Device(*row) for row in rows]
+
+
+def list_chats(session: Session, user_ids: Collection[UUID]) -> Sequence[Destination]:
+    rows = session.execute(select(User.id, User.chat_id).where(User.id.in_(user_ids)))
+    return [Chat(user_id, chat_id) for user_id, chat_id in rows if chat_id is not None]
+
+
+def load_destinations(
+    session: Session, channel: AlertChannel, user_ids: Collection[UUID]
+) -> dict[UUID, list[Destination]]:
+    """Return the destinations by user id, without the users whom `channel` cannot reach."""
+    if not is_channel_available(channel):
+        return {}
+    list_destinations = list_devices if channel is AlertChannel.PUSH else list_chats
+    destinations = defaultdict(list)
+    for destination in list_destinations(session, user_ids):
+        destinations[destination.user_id].append(destination)
+    return dict(destinations)
+
+
+def send_notifications(
+    requests: Sequence[tuple[Destination, Notification]],
+) -> list[SendResult]:
+    """Send concurrently, so that a slow destination delays no other. Results keep the order."""
+    futures = [
+        request_executor.submit(destination.send_notification, notification)
+        for destination, notification in requests
+    ]
+    return [future.result() for future in futures]
+
+
+def remove_push_token(session: Session, user_id: UUID, token: str) -> None:
+    """Remove `token`, unless another account has registered it since."""
+    removed_token = session.scalar(
+        delete(PushToken)
+        .where(PushToken.token == token, PushToken.user_id == user_id)
+        .returning(PushToken.token)
+    )
+    if removed_token is not None:
+        publish_channels_changed(session, user_id)
+
+
+def remove_destination(session: Session, destination: Destination) -> None:
+    if isinstance(destination, Device):
+        remove_push_token(session, destination.user_id, destination.address)
+        return
+    session.execute(
+        update(User)
+        .where(User.id == destination.user_id, User.chat_id == destination.address)
+        .values(chat_id=None)
+    )
+    publish_channels_changed(session, destination.user_id)

@@ -1,0 +1,131 @@
+"""Advances one live strategy over its new bars, without I/O."""
+
+from dataclasses import dataclass, field
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from wickline.alerts.creation import AlertValues
+from wickline.engine.arrays import convert_to_decimal
+from wickline.engine.filters import MARKET_STATE_TIMEFRAME, MarketHistory
+from wickline.engine.rules import Direction, StrategyRules
+from wickline.engine.signals import compute_signals
+from wickline.engine.simulation import (
+    Position,
+    Trade,
+    Transition,
+    TransitionKind,
+    advance_position,
+    compute_exit_levels,
+    create_exit_parameters,
+)
+from wickline.engine.timeframes import Timeframe
+from wickline.live.window import SnapshotWindow
+from wickline.market.clock import is_stale
+
+
+class DueStrategy(NamedTuple):
+    id: UUID
+    user_id: UUID
+    name: str
+    timeframe: Timeframe
+    rules_digest: str
+    last_evaluated_close: int
+    position: Position
+    rules: StrategyRules
+
+
+@dataclass(frozen=True, eq=False)
+class CoinContext:
+    """What all strategies on one coin are evaluated against."""
+
+    symbol: str
+    base: str
+    window: SnapshotWindow
+    market: MarketHistory
+    market_time: int
+
+
+@dataclass(slots=True)
+class Progress:
+    strategy: DueStrategy
+    position: Position
+    last_evaluated_close: int
+    alerts: list[AlertValues] = field(default_factory=list)
+    trades: list[Trade] = field(default_factory=list)
+
+
+def get_market_horizon(market: MarketHistory) -> int:
+    """Return the last time that the stored market states cover, or 0 if there are none."""
+    if len(market.state_close_time) == 0:
+        return 0
+    return int(market.state_close_time[-1]) + MARKET_STATE_TIMEFRAME.duration_ms - 1
+
+
+def advance_strategy(strategy: DueStrategy, context: CoinContext) -> Progress | None:
+    """Simulate the bars since the last evaluated close. Return None if none can be evaluated."""
+    rules, timeframe = strategy.rules, strategy.timeframe
+    bars = context.window.bars[timeframe]
+    end_time = bars.candles.last_close_time
+    if is_stale(end_time, timeframe, context.market_time):
+        return None
+    if rules.filters.is_active:
+        end_time = min(end_time, get_market_horizon(context.market))
+    new_bars = bars.candles.find_range(strategy.last_evaluated_close, end_time)
+    if new_bars.start == new_bars.stop:
+        return None
+
+    signals = compute_signals(rules, context.window.evaluator, context.market)
+    signals = signals._replace(entry=signals.entry & bars.arrived_on_time)
+    exits = create_exit_parameters(rules.direction, rules.exits)
+    last_close = int(bars.indicators.close_time[new_bars.stop - 1])
+    progress = Progress(strategy, strategy.position, last_close)
+    for index in range(new_bars.start, new_bars.stop):
+        bar = slice(index, index + 1)
+        progress.position, transition, trade = advance_position(
+            bars.candles[bar], signals.select_range(bar), exits, progress.position
+        )
+        if transition is not None:
+            progress.alerts.append(build_alert(strategy, transition, context))
+        if trade is not None:
+            progress.trades.append(trade)
+    return progress
+
+
+def convert_level(level: float | None) -> Decimal | None:
+    return None if level is None else convert_to_decimal(level)
+
+
+def estimate_stop_and_target(
+    rules: StrategyRules, entry_price: float
+) -> tuple[float | None, float | None]:
+    """Return the stop that the price would reach first, and the target."""
+    levels = compute_exit_levels(rules.direction, rules.exits, entry_price)
+    stops = [level for level in (levels.stop_loss, levels.trailing_stop) if level is not None]
+    select_nearest = max if rules.direction is Direction.LONG else min
+    return select_nearest(stops, default=None), levels.take_profit
+
+
+def build_alert(strategy: DueStrategy, transition: Transition, context: CoinContext) -> AlertValues:
+    stop_price = target_price = None
+    if transition.kind is TransitionKind.ENTRY:
+        stop_price, target_price = estimate_stop_and_target(strategy.rules, transition.price)
+    close_time = transition.candle_time + strategy.timeframe.duration_ms
+    return AlertValues(
+        id=uuid4(),
+        user_id=strategy.user_id,
+        strategy_id=strategy.id,
+        strategy_name=strategy.name,
+        symbol=context.symbol,
+        base=context.base,
+        timeframe=strategy.timeframe,
+        direction=strategy.rules.direction,
+        kind=transition.kind,
+        candle_time=transition.candle_time,
+        price=convert_to_decimal(transition.price),
+        exit_reason=transition.reason,
+        round_trip_pct=transition.round_trip_pct,
+        stop_price=convert_level(stop_price),
+        target_price=convert_level(target_price),
+        is_late=is_stale(close_time, strategy.timeframe, context.market_time),
+    )
