@@ -544,6 +544,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "live_trades",
+        sa.Column("strategy_id", sa.Uuid(), nullable=False),
+        sa.Column("rules_digest", sa.Text(), nullable=False),
+        sa.Column("entry_time", sa.BigInteger(), nullable=False),
+        sa.Column("entry_price", sa.Numeric(), nullable=False),
+        sa.Column("exit_time", sa.BigInteger(), nullable=False),
+        sa.Column("exit_price", sa.Numeric(), nullable=False),
+        sa.Column("pct", sa.Double(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "signal",
+                "tp",
+                "sl",
+                "trailing",
+                "time",
+                name="exitreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["strategy_id"],
+            ["strategies.id"],
+            name=op.f("live_trades_strategy_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "strategy_id", "rules_digest", "entry_time", name=op.f("live_trades_pkey")
+        ),
+    )
+    op.create_table(
         "alert_deliveries",
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -692,6 +725,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("alert_deliveries")
+    op.drop_table("live_trades")
     op.drop_index(op.f("backtest_runs_strategy_id_idx"), table_name="backtest_runs")
     op.drop_index(op.f("backtest_runs_status_idx"), table_name="backtest_runs")
     op.drop_table("backtest_runs")
