@@ -43,6 +43,7 @@ def upgrade() -> None:
         sa.Column("is_sample", sa.Boolean(), nullable=False),
         sa.Column("sentiment_credit", sa.Text(), nullable=True),
         sa.Column("clock_offset_ms", sa.BigInteger(), nullable=False),
+        sa.Column("ranked_time", sa.BigInteger(), nullable=False),
         sa.Column("history_ready", sa.Boolean(), nullable=False),
         sa.CheckConstraint("id = 1", name="feed_state_single_row"),
         sa.PrimaryKeyConstraint("id", name=op.f("feed_state_pkey")),
