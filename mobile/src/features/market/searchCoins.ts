@@ -1,0 +1,39 @@
+import Fuse from 'fuse.js';
+
+import type { CoinSummary } from '@/api/generated/types.gen';
+
+import { COIN_NAMES } from './coinNames';
+import { getBaseAsset } from './symbols';
+
+// Allows one wrong letter in four, so a three-letter ticker must be typed exactly.
+const MATCH_THRESHOLD = 0.3;
+// A shorter text is taken for a ticker: it occurs inside too many names.
+const MIN_NAME_QUERY_LENGTH = 4;
+
+/** Reduces " eth ", "$ETH", "eth/usdt", "eth usdt" and "ethusdt" to "ETH". */
+function normalizeQuery(text: string): string {
+  const withoutPair = text
+    .trim()
+    .toUpperCase()
+    .replace(/^\$|[/_-].*$/g, '');
+  return getBaseAsset(withoutPair).trim();
+}
+
+/** Returns the items whose coin matches `text`, best first; all of them when `text` is blank. */
+export function searchCoins<Item>(
+  items: readonly Item[],
+  text: string,
+  getCoin: (item: Item) => CoinSummary,
+): readonly Item[] {
+  const query = normalizeQuery(text);
+  if (query === '') return items;
+  const entries = items.map((item) => {
+    const { base } = getCoin(item);
+    return { item, base, name: COIN_NAMES[base] };
+  });
+  const fuse = new Fuse(entries, {
+    keys: query.length < MIN_NAME_QUERY_LENGTH ? ['base'] : ['base', 'name'],
+    threshold: MATCH_THRESHOLD,
+  });
+  return fuse.search(query).map((result) => result.item.item);
+}
