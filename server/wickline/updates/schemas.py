@@ -7,6 +7,7 @@ from wickline.alerts.schemas import AlertChannelsChangedEvent, AlertsChangedEven
 from wickline.live.schemas import LiveEvaluatedEvent
 from wickline.market.events import CandlesClosedEvent, MarketChangedEvent, PricesEvent
 from wickline.schema import PRINTABLE, ApiModel, create_text_constraints
+from wickline.strategies.schemas import StrategiesChangedEvent
 
 
 class AuthenticationMessage(ApiModel):
@@ -34,6 +35,7 @@ class ServerEvent(RootModel[object]):
         | AlertsChangedEvent
         | AlertChannelsChangedEvent
         | AccountChangedEvent
+        | StrategiesChangedEvent
         | SessionsRevokedEvent,
         Field(discriminator="type"),
     ]
