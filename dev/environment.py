@@ -10,7 +10,6 @@ from dev.databases import Storage
 from dev.paths import ROOT_DIRECTORY, SERVER_DIRECTORY
 
 LOOPBACK_HOST = "127.0.0.1"
-FEED_SETTING_PREFIXES = ("EXCHANGE_", "SENTIMENT_")
 
 
 @dataclass(frozen=True)
@@ -20,6 +19,10 @@ class Ports:
     identity: int
     smtp: int
     app: int
+
+    @property
+    def stand_ins_url(self) -> str:
+        return f"http://{LOOPBACK_HOST}:{self.stand_ins}"
 
 
 DEVELOPMENT_PORTS = Ports(api=8000, stand_ins=8900, identity=8901, smtp=8925, app=8081)
@@ -46,23 +49,14 @@ def load_secret(state_directory: Path, name: str) -> str:
     return path.read_text()
 
 
-def build_feed_settings(stand_ins_url: str) -> dict[str, str]:
-    return {
-        "EXCHANGE_ID": "binance",
-        "EXCHANGE_BASE_URL": f"{stand_ins_url}/exchange/api/v3",
-        "SENTIMENT_URL": f"{stand_ins_url}/sentiment",
-    }
-
-
 def build_environment(
     storage: Storage, ports: Ports, state_directory: Path, *, public_host: str = LOOPBACK_HOST
 ) -> dict[str, str]:
     """Return the variables of every process. `public_host` is the host that the app connects to."""
-    stand_ins_url = f"http://{LOOPBACK_HOST}:{ports.stand_ins}"
+    stand_ins_url = ports.stand_ins_url
     app_hosts = sorted({"localhost", LOOPBACK_HOST, public_host})
     return {
         **storage.to_environment(),
-        **build_feed_settings(stand_ins_url),
         "PYTHONPATH": os.pathsep.join([str(ROOT_DIRECTORY), str(SERVER_DIRECTORY)]),
         "JWT_SECRET": load_secret(state_directory, "jwt"),
         "CORS_ORIGINS": ",".join(f"http://{host}:{ports.app}" for host in app_hosts),

@@ -19,6 +19,7 @@ from dev.environment import LOOPBACK_HOST, Ports, build_environment, find_free_p
 from dev.logins import TEST_PASSWORD
 from dev.paths import ROOT_DIRECTORY
 from dev.polling import wait_until
+from dev.stand_ins.exchange.environment import build_feed_environment
 
 WORKER_NAMES = ("jobs", "live", "push", "chat", "maintenance")
 PROCESS_NAMES = ("stand-ins", "identity", "api", "ingest", "scheduler", *WORKER_NAMES)
@@ -76,7 +77,7 @@ class Stack:
         self.storage = storage
         self.environment = dict(environment)
         self.api_url = f"http://{LOOPBACK_HOST}:{ports.api}"
-        self.stand_ins_url = f"http://{LOOPBACK_HOST}:{ports.stand_ins}"
+        self.stand_ins_url = ports.stand_ins_url
         self.commands = build_commands(ports, bind_host)
         self._processes: dict[str, subprocess.Popen[bytes]] = {}
 
@@ -172,7 +173,9 @@ def start_temporary_stack(
     storage = build_temporary_storage(servers)
     with provision_storage(storage), tempfile.TemporaryDirectory() as directory:
         defaults = build_environment(storage, ports, Path(directory)) | TEST_SETTINGS
-        stack = Stack(storage, ports, {**defaults, **(environment or {})})
+        settings = {**defaults, **(environment or {})}
+        feed_defaults = build_feed_environment(ports.stand_ins_url, settings)
+        stack = Stack(storage, ports, feed_defaults | settings)
         try:
             stack.start_processes(process_names)
             yield stack

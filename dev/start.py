@@ -11,7 +11,6 @@ import typer
 from dev.databases import get_development_storage, prepare_database
 from dev.environment import (
     DEVELOPMENT_PORTS,
-    FEED_SETTING_PREFIXES,
     LOOPBACK_HOST,
     build_environment,
 )
@@ -19,6 +18,7 @@ from dev.lifecycle import handle_stop_signals, supervise_stack
 from dev.paths import get_state_directory
 from dev.prerequisites import require_free_ports, require_storage
 from dev.stack import PROCESS_NAMES, Stack
+from dev.stand_ins.exchange.environment import build_feed_environment
 
 PORTS = DEVELOPMENT_PORTS
 ALL_INTERFACES = "0.0.0.0"
@@ -45,12 +45,8 @@ def create_stack(host: str) -> Stack:
     state_directory = get_state_directory(storage.redis_namespace)
     state_directory.mkdir(parents=True, exist_ok=True)
     defaults = build_environment(storage, PORTS, state_directory, public_host=host)
-    if os.environ.get("EXCHANGE_ID"):
-        defaults = {
-            name: value
-            for name, value in defaults.items()
-            if not name.startswith(FEED_SETTING_PREFIXES)
-        }
+    if not os.environ.get("EXCHANGE_ID"):
+        defaults |= build_feed_environment(PORTS.stand_ins_url, defaults | os.environ)
     defaults |= {
         "EXPO_OFFLINE": "1",
         "EXPO_NO_TELEMETRY": "1",

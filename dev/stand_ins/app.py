@@ -10,7 +10,7 @@ from fastapi.responses import HTMLResponse
 STAND_INS_DIRECTORY = Path(__file__).parent
 
 # Each is a package with `router.create_router` and a `panel.html` for the control page.
-STAND_IN_NAMES = ("push_gateway", "chat_bridge", "store", "mail")
+STAND_IN_NAMES = ("exchange", "push_gateway", "chat_bridge", "store", "mail")
 
 
 def build_control_page() -> str:

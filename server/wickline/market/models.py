@@ -136,5 +136,6 @@ class FeedState(Base):
     # None when no sentiment source is configured.
     sentiment_credit: Mapped[str | None]
     clock_offset_ms: Mapped[int] = mapped_column(default=0)
+    ranked_time: Mapped[int] = mapped_column(default=0)
     # Set once, when the first backfill and the market state's history are complete.
     history_ready: Mapped[bool] = mapped_column(default=False)

@@ -2,10 +2,12 @@
 
 import math
 from collections.abc import Sequence
+from typing import Any
 
 from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
+from wickline.engine.indicators import IndicatorSeries
 from wickline.engine.labels import compute_labels
 from wickline.engine.rules import Indicator
 from wickline.engine.series import CoinSeries
@@ -55,23 +57,30 @@ def replace_snapshots(session: Session, symbol: str, *, received_time: int) -> N
     _insert_rows(session, symbol, received_time, rows)
 
 
+def compute_indicator_columns(
+    indicators: IndicatorSeries, selection: slice
+) -> dict[str, list[Any]]:
+    """Return the label and each indicator by `Snapshot` attribute, with None for undefined."""
+    columns = {"label": compute_labels(indicators)[selection].tolist()}
+    for indicator, attribute in INDICATOR_ATTRIBUTES.items():
+        values = indicators.get_values(indicator)[selection].tolist()
+        columns[attribute] = [value if math.isfinite(value) else None for value in values]
+    return columns
+
+
 def _compute_rows(
     series: CoinSeries, timeframe: Timeframe, selection: slice
 ) -> list[dict[str, object]]:
     candles = series.get_candles(timeframe)[selection]
     if not candles:
         return []
-    indicators = series.get_indicators(timeframe)
     columns = {
         "time": candles.open_time.tolist(),
         "open": candles.open.tolist(),
         "high": candles.high.tolist(),
         "low": candles.low.tolist(),
-        "label": compute_labels(indicators)[selection].tolist(),
+        **compute_indicator_columns(series.get_indicators(timeframe), selection),
     }
-    for indicator, attribute in INDICATOR_ATTRIBUTES.items():
-        values = indicators.get_values(indicator)[selection].tolist()
-        columns[attribute] = [value if math.isfinite(value) else None for value in values]
     return [
         dict(zip(columns, values, strict=True), timeframe=timeframe)
         for values in zip(*columns.values(), strict=True)

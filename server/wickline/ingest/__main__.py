@@ -1,0 +1,33 @@
+"""`python -m wickline.ingest`: runs until SIGINT or SIGTERM."""
+
+import asyncio
+import signal
+from contextlib import suppress
+
+from wickline.core.logs import configure_logging
+from wickline.core.settings import load_settings
+from wickline.ingest.feed_state import FeedMismatchError
+from wickline.ingest.process import run_ingestion
+from wickline.ingest.settings import IngestSettings
+
+
+async def run_until_signal(settings: IngestSettings) -> None:
+    """Cancel the jobs on a signal. Transactions that have begun run to their end."""
+    ingestion = asyncio.create_task(run_ingestion(settings))
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, ingestion.cancel)
+    with suppress(asyncio.CancelledError):
+        await ingestion
+
+
+def main() -> None:
+    settings = load_settings(IngestSettings)
+    configure_logging()
+    try:
+        asyncio.run(run_until_signal(settings))
+    except FeedMismatchError as error:
+        raise SystemExit(str(error)) from None
+
+
+if __name__ == "__main__":
+    main()
