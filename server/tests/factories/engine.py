@@ -3,6 +3,7 @@
 import os
 import random
 from collections.abc import Sequence
+from dataclasses import replace
 from functools import cache
 from pathlib import Path
 from typing import Any
@@ -10,6 +11,7 @@ from typing import Any
 import numpy as np
 
 from wickline.engine.candles import Candles
+from wickline.engine.metrics import Metrics
 from wickline.engine.rules import (
     NO_FILTERS,
     Comparator,
@@ -58,9 +60,8 @@ def remove_candles(candles: Candles, index_range: slice) -> Candles:
     return Candles(candles.timeframe, *columns)
 
 
-def scale_prices(candles: Candles, factor: float | np.ndarray) -> Candles:
-    prices = (column * factor for column in candles.columns[1:5])
-    open_price, high, low, close = prices
+def scale_prices(candles: Candles, factor: float) -> Candles:
+    open_price, high, low, close = (column * factor for column in candles.columns[1:5])
     return Candles(
         candles.timeframe, candles.open_time, open_price, high, low, close, candles.volume
     )
@@ -175,4 +176,36 @@ def generate_rules(
         entry_groups=generate_groups(generator.randint(1, 2)),
         filters=NO_FILTERS,
         exits=Exits(conditions=exit_groups, **{name: limits[name] for name in names}),
+    )
+
+
+def inject_volume_effect(candles: Candles, seed: int, gain_pct: float) -> Candles:
+    """Add a volume spike to 2% of the hours, each followed by a rise of `gain_pct` over 6 hours."""
+    rise_candle_count = 12
+    is_spike = np.zeros(len(candles))
+    # The second half of an hour, so that the rise starts after that hour has closed.
+    is_spike[1::2] = np.random.default_rng([seed, 1]).random(len(candles) // 2) < 0.02
+    rise = np.append(0, np.full(rise_candle_count, np.log1p(gain_pct / 100) / rise_candle_count))
+    log_gains = np.convolve(is_spike, rise)[: len(candles)]
+    close_factor = np.exp(np.cumsum(log_gains))
+    open_factor = close_factor / np.exp(log_gains)
+    return replace(
+        candles,
+        open=candles.open * open_factor,
+        high=candles.high * close_factor,
+        low=candles.low * open_factor,
+        close=candles.close * close_factor,
+        volume=candles.volume + is_spike * 10 * candles.volume.mean(),
+    )
+
+
+def create_metrics(trades: int = 40, win_rate: float = 50, total_pct: float = 5) -> Metrics:
+    return Metrics(
+        trades=trades,
+        win_rate=win_rate,
+        ci_low=None,
+        ci_high=None,
+        avg_pct=None,
+        total_pct=total_pct,
+        max_drawdown_pct=0,
     )

@@ -14,7 +14,6 @@ from wickline.engine.arrays import RELATIVE_TOLERANCE, BoolArray, FloatArray, In
 
 FEE_RATE = 0.001
 MIN_EQUITY = 1e-9
-MIN_DEVIATION_PCT = 0.01
 
 # Indexes into `simulation.PositionPhase` and `simulation.ExitReason`.
 FLAT, ENTRY_PENDING, OPEN, EXIT_PENDING = range(4)
@@ -245,9 +244,10 @@ def score_shifted_entries(
 def score_exit_sets(
     bars: Bars, entry_signals: BoolArray, exit_table: FloatArray
 ) -> tuple[IntArray, FloatArray]:
-    """Return the trade count and the t-statistic of the trades' mean return, per exit set.
+    """Return the trade count and the score for each row of `ExitParameters` in `exit_table`.
 
-    Each row of `exit_table` holds the fields of one `ExitParameters`.
+    The score is the sum of the returns over the root of their sum of squares. It ranks like a
+    t-statistic, but stays bounded when a few trades all end at the same take-profit.
     """
     exit_signals = np.zeros_like(entry_signals)
     trades = allocate_trades(len(entry_signals))
@@ -257,7 +257,7 @@ def score_exit_sets(
         exits = ExitParameters(row[0], row[1], row[2], row[3], row[4])
         count, _ = simulate_bars(bars, entry_signals, exit_signals, exits, FLAT_STATE, trades)
         trade_counts[index] = count
-        if count > 0:
-            pcts = trades["pct"][:count]
-            scores[index] = np.sqrt(count) * pcts.mean() / max(pcts.std(), MIN_DEVIATION_PCT)
+        pcts = trades["pct"][:count]
+        if pcts.any():
+            scores[index] = pcts.sum() / np.sqrt((pcts * pcts).sum())
     return trade_counts, scores

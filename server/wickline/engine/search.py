@@ -45,11 +45,11 @@ class Rejection(StrEnum):
     WIN_RATE_DROP = "winRateDrop"
 
 
-class ExitScores(NamedTuple):
+class ExitResults(NamedTuple):
     """One entry rule's results, with one element per exit set."""
 
     trade_counts: IntArray
-    t_statistics: FloatArray
+    scores: FloatArray
 
 
 class RankedCandidate(NamedTuple):
@@ -97,8 +97,8 @@ def search_strategies(
 
     sweep = sweep_candidates(series, training_window, direction, timeframe, groups, exit_sets)
     ranked_candidates = []
-    for index, (entry_rule, scores) in enumerate(zip(entry_rules, sweep, strict=True)):
-        if candidate := _select_best_exits(entry_rule, exit_sets, scores):
+    for index, (entry_rule, results) in enumerate(zip(entry_rules, sweep, strict=True)):
+        if candidate := _select_best_exits(entry_rule, exit_sets, results):
             ranked_candidates.append(candidate)
         report_progress(RANKING_PROGRESS * (index + 1) / len(entry_rules))
 
@@ -133,7 +133,7 @@ def sweep_candidates(
     timeframe: Timeframe,
     entry_groups: list[ConditionGroup],
     exit_sets: list[Exits],
-) -> Iterator[ExitScores]:
+) -> Iterator[ExitResults]:
     """Simulate each of `entry_groups` with each of `exit_sets`, which hold no exit conditions."""
     candles = series.get_candles(timeframe)
     index_range = candles.find_range(*window)
@@ -142,7 +142,7 @@ def sweep_candidates(
     evaluator = ConditionEvaluator(series.get_indicators)
     for group in entry_groups:
         entry_signals = evaluator.evaluate_groups([group], timeframe)[index_range]
-        yield ExitScores(*kernel.score_exit_sets(bars, entry_signals, exit_table))
+        yield ExitResults(*kernel.score_exit_sets(bars, entry_signals, exit_table))
 
 
 def find_rejection(training: Metrics, validation: Metrics) -> Rejection | None:
@@ -157,15 +157,13 @@ def find_rejection(training: Metrics, validation: Metrics) -> Rejection | None:
 
 
 def _select_best_exits(
-    entry_rule: EntryRule, exit_sets: list[Exits], scores: ExitScores
+    entry_rule: EntryRule, exit_sets: list[Exits], results: ExitResults
 ) -> RankedCandidate | None:
-    eligible_indexes = np.flatnonzero(scores.trade_counts >= MIN_TRAINING_TRADES)
+    eligible_indexes = np.flatnonzero(results.trade_counts >= MIN_TRAINING_TRADES)
     if len(eligible_indexes) == 0:
         return None
-    best_index = eligible_indexes[scores.t_statistics[eligible_indexes].argmax()]
-    return RankedCandidate(
-        entry_rule, exit_sets[best_index], float(scores.t_statistics[best_index])
-    )
+    best_index = eligible_indexes[results.scores[eligible_indexes].argmax()]
+    return RankedCandidate(entry_rule, exit_sets[best_index], float(results.scores[best_index]))
 
 
 def _select_shortlist(candidates: list[RankedCandidate]) -> list[RankedCandidate]:
