@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ScreenerRow, Timeframe } from '@/api/generated/types.gen';
+import { Row, Text, usePullToRefresh } from '@/components';
+import { useFavorites } from '@/features/market/favorites';
+import { useLivePrices } from '@/features/market/livePrices';
+import { SampleDataTag } from '@/features/market/SampleDataTag';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { CoinRow } from './CoinRow';
+import { EmptyList } from './EmptyList';
+import { MarketTiles } from './MarketTiles';
+import { buildPresetTemplate } from './scan/presets';
+import { ScanButton } from './scan/ScanButton';
+import { ScanSummary } from './scan/ScanSummary';
+import { useScan } from './scan/useScan';
+import { ScreenerControls } from './ScreenerControls';
+import {
+  filterRows,
+  isSortedByChange,
+  NO_ROW_FILTERS,
+  sortRows,
+  type SortOrder,
+} from './selectRows';
+import { getSortName } from './SortButton';
+
+interface CoinListProps {
+  rows: ScreenerRow[];
+  /** False while `rows` come from the cache. */
+  isCurrent: boolean;
+  timeframe: Timeframe;
+  onTimeframeChange: (timeframe: Timeframe) => void;
+  onRefresh: () => Promise<unknown>;
+  notices: ReactNode;
+}
+
+// By default FlashList scrolls to follow a row that a new sort order or filter moves.
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+export function CoinList({
+  rows,
+  isCurrent,
+  timeframe,
+  onTimeframeChange,
+  onRefresh,
+  notices,
+}: CoinListProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [filters, setFilters] = useState(NO_ROW_FILTERS);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('rank');
+  const scan = useScan(timeframe);
+  const favorites = new Set(useFavorites().data);
+  const prices = useLivePrices(isSortedByChange(sortOrder));
+
+  const scanMatches = scan.active && new Set(scan.query.data?.symbols);
+  const filtered = filterRows(rows, filters, { timeframe, favorites, scanMatches });
+
+  // Both callbacks keep their identity, or every render would re-render the memoized rows.
+  const openCoin = useCallback(
+    (symbol: string) => navigation.navigate('CoinDetail', { symbol, timeframe }),
+    [navigation, timeframe],
+  );
+  const preset = scan.active?.preset;
+  const createStrategy = useMemo(() => {
+    if (!preset) return undefined;
+    return (symbol: string) =>
+      navigation.navigate('StrategyEditor', {
+        template: buildPresetTemplate(preset, timeframe, symbol),
+      });
+  }, [navigation, preset, timeframe]);
+
+  const header = (
+    <View style={styles.header}>
+      {notices}
+      <MarketTiles />
+      <View style={styles.controls}>
+        <ScreenerControls
+          timeframe={timeframe}
+          onTimeframeChange={onTimeframeChange}
+          filters={filters}
+          onFiltersChange={setFilters}
+          counts={filtered.counts}
+          sortOrder={sortOrder}
+          onSortOrderChange={setSortOrder}
+          scanButton={<ScanButton scan={scan} timeframe={timeframe} />}
+        />
+        {scan.active && (
+          <ScanSummary
+            scan={scan.active}
+            result={scan.query.data}
+            onClear={scan.clear}
+            onCreateStrategy={createStrategy}
+          />
+        )}
+        <ColumnHeadings sortOrder={sortOrder} />
+      </View>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={sortRows(filtered.rows, sortOrder, timeframe, prices)}
+      keyExtractor={(row) => row.coin.symbol}
+      renderItem={({ item: row }) => (
+        <CoinRow
+          row={row}
+          timeframe={timeframe}
+          isFavorite={favorites.has(row.coin.symbol)}
+          isCurrent={isCurrent}
+          onOpen={openCoin}
+          onCreateStrategy={createStrategy}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyList
+          filters={filters}
+          timeframe={timeframe}
+          hasFavorites={favorites.size > 0}
+          scan={scan}
+          onClearFilters={() => setFilters(NO_ROW_FILTERS)}
+        />
+      }
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function ColumnHeadings({ sortOrder }: { sortOrder: SortOrder }) {
+  const styles = useStyles();
+  return (
+    <Row justify="space-between" style={styles.headings}>
+      <Text variant="label">{sortOrder === 'rank' ? 'Coin · Trend' : getSortName(sortOrder)}</Text>
+      <SampleDataTag />
+      <Text variant="label">Price · 24h</Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  controls: { gap: spacing.sm },
+  headings: { paddingBottom: 6, borderBottomWidth: 1, borderBottomColor: colors.divider },
+}));
