@@ -1,12 +1,20 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, Fragment } from 'react';
 
 import { App } from '@/App';
 
 import { apiUrl, standInsUrl } from './addresses';
 import { createFakeBilling } from './fakeBilling';
+import { FakeNotificationBanner } from './FakeNotificationBanner';
 import { createFakePush } from './fakePush';
 
 const services = { billing: createFakeBilling(standInsUrl), push: createFakePush(standInsUrl) };
 
-registerRootComponent(() => createElement(App, { apiUrl, services }));
+registerRootComponent(() =>
+  createElement(
+    Fragment,
+    null,
+    createElement(App, { apiUrl, services }),
+    createElement(FakeNotificationBanner),
+  ),
+);

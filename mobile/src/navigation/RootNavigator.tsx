@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { QueryProvider } from '@/api/QueryProvider';
+import { PushRegistrar } from '@/features/alerts/PushRegistrar';
 import { DisclaimerGuard } from '@/features/auth/DisclaimerGuard';
 import { SessionContext, useSessionStore } from '@/session';
 
@@ -21,6 +22,7 @@ export function RootNavigator() {
       ) : (
         <SignedOutNavigator />
       )}
+      <PushRegistrar userId={session?.userId} />
       <SplashScreenDismisser />
     </QueryProvider>
   );

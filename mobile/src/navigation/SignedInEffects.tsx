@@ -1,4 +1,5 @@
 import { useSocketConnection } from '@/api/useSocketConnection';
+import { useAlertEffects } from '@/features/alerts/useAlertEffects';
 import { useMarketSync } from '@/features/market/useMarketSync';
 import { useAccountSync } from '@/session';
 
@@ -7,5 +8,6 @@ export function SignedInEffects() {
   useSocketConnection();
   useAccountSync();
   useMarketSync();
+  useAlertEffects();
   return null;
 }

@@ -18,7 +18,10 @@ export function buildPush(overrides: Partial<Push> = {}): Push {
   return {
     getPermission: async () => 'granted',
     requestPermission: async () => 'granted',
-    getToken: async () => null,
+    openSettings: async () => {},
+    getToken: async () => ({ token: 'device-token', platform: 'ios' }),
+    unregister: async () => {},
+    onTokenChange: () => () => {},
     onReceive: () => () => {},
     onOpen: () => () => {},
     ...overrides,
