@@ -1,0 +1,5 @@
+import { StackHeader, Screen } from '@/components';
+
+export function BacktestResultScreen() {
+  return <Screen header={<StackHeader title="Backtest" />} />;
+}

@@ -1,0 +1,5 @@
+import { StackHeader, Screen } from '@/components';
+
+export function TradeChartScreen() {
+  return <Screen header={<StackHeader title="Trade" />} />;
+}
