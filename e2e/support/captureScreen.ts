@@ -21,7 +21,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /**
  * Saves the page's current state as `<name>-<theme>-<width>.png` in both themes and at every width,
- * and checks its accessibility. The app's appearance must be "System": see `followSystemTheme`.
+ * and checks its accessibility.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of THEMES) {

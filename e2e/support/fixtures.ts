@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { USES_DEVELOPMENT_SERVERS } from './addresses';
 import { createUser, type Plan, type TestUser } from './users';
 
 interface Fixtures {
@@ -7,6 +8,8 @@ interface Fixtures {
   plan: Plan;
   user: TestUser;
   failOnPageError: void;
+  followSystemTheme: void;
+  disableFastRefresh: void;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -22,6 +25,30 @@ export const test = baseTest.extend<Fixtures>({
       page.on('pageerror', (error) => errors.push(error));
       await provide();
       expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  // Saving a source file would otherwise reload the page in the middle of a test.
+  disableFastRefresh: [
+    async ({ context }, provide) => {
+      if (USES_DEVELOPMENT_SERVERS) await context.routeWebSocket(/\/(hot|message)$/, () => {});
+      await provide();
+    },
+    { auto: true },
+  ],
+
+  // Lets `captureScreen` switch themes through the browser's color scheme.
+  followSystemTheme: [
+    async ({ context }, provide, { project }) => {
+      if (project.name === 'screens') {
+        await context.addInitScript(() => {
+          if (window !== window.top) return;
+          const stored = { state: { appearance: 'system' }, version: 0 };
+          localStorage.setItem('wickline.appearance', JSON.stringify(stored));
+        });
+      }
+      await provide();
     },
     { auto: true },
   ],

@@ -58,7 +58,7 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
+export function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
   const styles = useStyles();
   return (
     <Touchable

@@ -35,7 +35,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = useContext(IsInSheetContext) ? (SheetTextInput as typeof TextInput) : TextInput;
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint}>
       <View

@@ -1,12 +1,14 @@
 import { useSocketConnection } from '@/api/useSocketConnection';
 import { useAlertEffects } from '@/features/alerts/useAlertEffects';
 import { useMarketSync } from '@/features/market/useMarketSync';
+import { useEntitlementSync } from '@/features/paywall/queries';
 import { useAccountSync } from '@/session';
 
 /** Runs the hooks that must stay active on every signed-in screen. */
 export function SignedInEffects() {
   useSocketConnection();
   useAccountSync();
+  useEntitlementSync();
   useMarketSync();
   useAlertEffects();
   return null;

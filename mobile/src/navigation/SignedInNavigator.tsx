@@ -7,6 +7,7 @@ import { ComparisonScreen } from '@/features/comparison/ComparisonScreen';
 import { FinderResultScreen } from '@/features/finder/FinderResultScreen';
 import { FinderScreen } from '@/features/finder/FinderScreen';
 import { LiveStrategyScreen } from '@/features/live/LiveStrategyScreen';
+import { DowngradeNotice } from '@/features/paywall/DowngradeNotice';
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
 import { LicencesScreen } from '@/features/settings/LicencesScreen';
 import { StrategyEditorScreen } from '@/features/strategies/StrategyEditorScreen';
@@ -40,6 +41,7 @@ export function SignedInNavigator() {
         />
       </Stack.Navigator>
       <SignedInEffects />
+      <DowngradeNotice />
     </ThemedNavigationContainer>
   );
 }

@@ -1,9 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 
 import type { RootStackParamList } from './routes';
 
-const prefixes = [createURL('/')];
+const prefixes = ['wickline://'];
 
 export const signedOutLinking: LinkingOptions<RootStackParamList> = {
   prefixes,
