@@ -1,17 +1,15 @@
 """A page of one coin's candles, with the indicators of its whole series."""
 
-import math
 from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
 from wickline.engine.arrays import IntArray, convert_to_decimal
-from wickline.engine.labels import compute_labels
 from wickline.engine.series import CoinSeries
 from wickline.engine.timeframes import Timeframe
 from wickline.market.schemas import ChartCandle
 from wickline.market.series import load_series
-from wickline.market.snapshots import INDICATOR_ATTRIBUTES
+from wickline.market.snapshots import compute_indicator_columns
 
 DECIMAL_COLUMNS = ("open", "high", "low", "close", "volume")
 
@@ -43,14 +41,8 @@ def list_chart_candles(
     if not candles:
         return []
 
-    indicators = series.get_indicators(timeframe)
-    columns = {
-        "open_time": candles.open_time.tolist(),
-        "label": compute_labels(indicators)[selection].tolist(),
-    }
-    for indicator, attribute in INDICATOR_ATTRIBUTES.items():
-        values = indicators.get_values(indicator)[selection].tolist()
-        columns[attribute] = [value if math.isfinite(value) else None for value in values]
+    columns = compute_indicator_columns(series.get_indicators(timeframe), selection)
+    columns["open_time"] = candles.open_time.tolist()
     for name in DECIMAL_COLUMNS:
         columns[name] = [convert_to_decimal(value) for value in getattr(candles, name).tolist()]
     return [

@@ -13,9 +13,8 @@ from wickline.market.models import Coin
 
 def _select_digest(*columns: SQLColumnExpression[object]) -> Select[str]:
     row_text = func.concat_ws(",", Coin.symbol, *columns)
-    return select(
-        func.md5(func.string_agg(row_text, aggregate_order_by(literal(";"), Coin.rank)))
-    ).where(Coin.rank.is_not(None))
+    table_text = func.string_agg(row_text, aggregate_order_by(literal(";"), Coin.rank))
+    return select(func.md5(table_text)).where(Coin.rank.is_not(None))
 
 
 SNAPSHOT_COLUMNS = (Coin.series_id, Coin.last_close_time, Coin.history_ready)
