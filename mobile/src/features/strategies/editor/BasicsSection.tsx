@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { zDirection } from '@/api/generated/zod.gen';
+import { Row, SegmentedControl, SelectField, TextField } from '@/components';
+import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
+import { getBaseAsset } from '@/features/market/symbols';
+import { DIRECTION_NAMES } from '@/features/rules';
+
+import { getVisibleError, type EditorState } from './useStrategyForm';
+
+const DIRECTION_OPTIONS = zDirection.options.map((value) => ({
+  value,
+  label: DIRECTION_NAMES[value],
+}));
+
+export function BasicsSection({ editor: { form, values } }: { editor: EditorState }) {
+  const [isPickingCoin, setIsPickingCoin] = useState(false);
+  return (
+    <>
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            label="Name"
+            placeholder="What you'll see in alerts"
+            enterKeyHint="done"
+            value={field.state.value}
+            error={getVisibleError(field)}
+            onChangeText={field.handleChange}
+            onBlur={field.handleBlur}
+          />
+        )}
+      </form.Field>
+      <Row wrap>
+        <View style={styles.column}>
+          <SelectField
+            label="Coin"
+            isLabelHidden
+            value={getBaseAsset(values.symbol)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsPickingCoin(true);
+            }}
+          />
+        </View>
+        <View style={styles.column}>
+          <SegmentedControl
+            label="Direction"
+            options={DIRECTION_OPTIONS}
+            value={values.direction}
+            onChange={(direction) => form.setFieldValue('direction', direction)}
+          />
+        </View>
+      </Row>
+      <CoinPickerSheet
+        isOpen={isPickingCoin}
+        value={values.symbol}
+        onSelect={(symbol) => form.setFieldValue('symbol', symbol)}
+        onClose={() => setIsPickingCoin(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flexGrow: 1, flexBasis: 136 } });

@@ -1,0 +1,158 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useForm, useStore } from '@tanstack/react-form';
+import Diff from 'lucide-react-native/icons/diff';
+
+import type { Condition, Indicator } from '@/api/generated/types.gen';
+import { zComparator } from '@/api/generated/zod.gen';
+import {
+  Button,
+  Field,
+  FilterPills,
+  IconButton,
+  SegmentedControl,
+  Sheet,
+  Text,
+  TextField,
+} from '@/components';
+import { useCoin } from '@/features/market/queries';
+import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
+import {
+  COMPARATOR_NAMES,
+  INDICATOR_IDS,
+  INDICATORS,
+  listComparableIndicators,
+} from '@/features/rules';
+
+import {
+  getValueWarning,
+  suggestOperand,
+  toCondition,
+  toConditionValues,
+  toggleSign,
+  zConditionValues,
+} from './conditionValues';
+import { IndicatorSelect } from './IndicatorSelect';
+import { getVisibleError } from './useStrategyForm';
+
+const COMPARATOR_OPTIONS = zComparator.options.map((value) => ({
+  value,
+  label: COMPARATOR_NAMES[value],
+}));
+const OPERAND_KIND_OPTIONS = [
+  { value: 'value', label: 'Value' },
+  { value: 'indicator', label: 'Indicator' },
+] as const;
+
+interface ConditionSheetProps {
+  symbol: string;
+  condition: Condition;
+  onDone: (condition: Condition) => void;
+  onClose: () => void;
+}
+
+export function ConditionSheet({ symbol, condition, onDone, onClose }: ConditionSheetProps) {
+  // The sheet would cover the Paywall that the 30m lock opens. Its form outlives that visit.
+  const isScreenFocused = useIsFocused();
+  const form = useForm({
+    defaultValues: toConditionValues(condition),
+    validators: { onChange: zConditionValues },
+    onSubmit: ({ value }) => onDone(toCondition(value)),
+  });
+  const { values } = useStore(form.store, (state) => state);
+  const { indicator, timeframe, operandKind } = values;
+  const snapshot = useCoin(symbol).data?.snapshots.find((item) => item.timeframe === timeframe);
+  const comparableIndicators = listComparableIndicators(indicator);
+  const canBeNegative = INDICATORS[indicator].unit === 'macd';
+
+  function selectIndicator(nextIndicator: Indicator): void {
+    if (nextIndicator === indicator) return;
+    const operand = suggestOperand(nextIndicator);
+    form.setFieldValue('indicator', nextIndicator);
+    form.setFieldValue('operandKind', operand.operandKind);
+    form.setFieldValue('operandIndicator', operand.operandIndicator);
+    form.setFieldValue('valueText', operand.valueText);
+  }
+
+  return (
+    <Sheet
+      isOpen={isScreenFocused}
+      title="Condition"
+      onClose={onClose}
+      footer={<Button label="Done" grow onPress={form.handleSubmit} />}
+    >
+      <IndicatorSelect
+        label="Indicator"
+        indicators={INDICATOR_IDS}
+        value={indicator}
+        snapshot={snapshot}
+        onChange={selectIndicator}
+      />
+      <Field label="Timeframe">
+        <TimeframeSwitch
+          value={timeframe}
+          onChange={(value) => form.setFieldValue('timeframe', value)}
+        />
+      </Field>
+      <Field label="Comparison">
+        <FilterPills
+          label="Comparison"
+          options={COMPARATOR_OPTIONS}
+          value={values.comparator}
+          onChange={(value) => form.setFieldValue('comparator', value)}
+        />
+      </Field>
+      <Field label="Compare with">
+        {comparableIndicators.length > 0 && (
+          <SegmentedControl
+            label="Compare with"
+            options={OPERAND_KIND_OPTIONS}
+            value={operandKind}
+            onChange={(value) => form.setFieldValue('operandKind', value)}
+          />
+        )}
+        <form.Field name="valueText">
+          {(field) =>
+            operandKind === 'indicator' ? (
+              <IndicatorSelect
+                label="Second indicator"
+                isLabelHidden
+                indicators={comparableIndicators}
+                value={values.operandIndicator}
+                snapshot={snapshot}
+                onChange={(value) => form.setFieldValue('operandIndicator', value)}
+              />
+            ) : (
+              <TextField
+                label="Value"
+                isLabelHidden
+                isNumeric
+                selectTextOnFocus
+                placeholder="Number"
+                enterKeyHint="done"
+                value={field.state.value}
+                error={getVisibleError(field)}
+                hint={getValueWarning(indicator, field.state.value)}
+                onChangeText={field.handleChange}
+                onSubmitEditing={() => form.handleSubmit()}
+                trailing={
+                  // The iOS decimal keypad has no minus key.
+                  canBeNegative && (
+                    <IconButton
+                      icon={Diff}
+                      label="Switch between plus and minus"
+                      variant="plain"
+                      onPress={() => field.handleChange(toggleSign)}
+                    />
+                  )
+                }
+              />
+            )
+          }
+        </form.Field>
+      </Field>
+      <Text variant="caption" color="textTertiary">
+        {INDICATORS[indicator].lesson}
+      </Text>
+    </Sheet>
+  );
+}

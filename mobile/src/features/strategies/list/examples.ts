@@ -1,0 +1,119 @@
+import type { Comparator, Condition, Indicator, Timeframe } from '@/api/generated/types.gen';
+import { NO_FILTERS } from '@/features/rules';
+import type { StrategyTemplate } from '@/navigation/routes';
+
+interface Example {
+  summary: string;
+  template: StrategyTemplate;
+}
+
+function buildCondition(
+  timeframe: Timeframe,
+  indicator: Indicator,
+  comparator: Comparator,
+  target: Indicator | number,
+): Condition {
+  const operand = typeof target === 'number' ? { value: target } : { indicator: target };
+  return { indicator, timeframe, comparator, operand };
+}
+
+/** Each one shows a different part of the editor, and uses only what the Free plan has. */
+export const EXAMPLES: Example[] = [
+  {
+    summary: 'RSI recovers while the 4h trend is up',
+    template: {
+      name: 'Dip in an uptrend',
+      direction: 'long',
+      entryGroups: [
+        {
+          conditions: [
+            buildCondition('1h', 'rsi', 'crossesAbove', 40),
+            buildCondition('4h', 'close', 'gt', 'ema200'),
+          ],
+        },
+      ],
+      filters: NO_FILTERS,
+      exits: { conditions: [], takeProfitPct: 4, stopLossPct: 2, maxBars: 48 },
+    },
+  },
+  {
+    summary: 'EMA 20 crosses above EMA 50, and exits on the way back',
+    template: {
+      name: 'Trend crossover',
+      direction: 'long',
+      entryGroups: [{ conditions: [buildCondition('1h', 'ema20', 'crossesAbove', 'ema50')] }],
+      filters: NO_FILTERS,
+      exits: {
+        conditions: [{ conditions: [buildCondition('1h', 'ema20', 'crossesBelow', 'ema50')] }],
+        stopLossPct: 5,
+      },
+    },
+  },
+  {
+    summary: 'Close breaks the upper band on high volume',
+    template: {
+      name: 'Volume breakout',
+      direction: 'long',
+      entryGroups: [
+        {
+          conditions: [
+            buildCondition('1h', 'close', 'crossesAbove', 'bbUpper'),
+            buildCondition('1h', 'relativeVolume', 'gt', 1.5),
+          ],
+        },
+      ],
+      filters: NO_FILTERS,
+      exits: { conditions: [], trailingPct: 3 },
+    },
+  },
+  {
+    summary: 'Either of two signs that a fall has stretched too far',
+    template: {
+      name: 'Oversold bounce',
+      direction: 'long',
+      entryGroups: [
+        { conditions: [buildCondition('1h', 'close', 'crossesAbove', 'bbLower')] },
+        { conditions: [buildCondition('1h', 'rsi', 'crossesAbove', 30)] },
+      ],
+      filters: NO_FILTERS,
+      exits: {
+        conditions: [{ conditions: [buildCondition('1h', 'close', 'gt', 'bbMid')] }],
+        stopLossPct: 3,
+      },
+    },
+  },
+  {
+    summary: 'Close regains the day’s average while Bitcoin agrees',
+    template: {
+      name: 'VWAP reclaim',
+      direction: 'long',
+      entryGroups: [
+        {
+          conditions: [
+            buildCondition('1h', 'close', 'crossesAbove', 'vwap'),
+            buildCondition('1h', 'adx', 'gt', 20),
+          ],
+        },
+      ],
+      filters: { ...NO_FILTERS, btcAgree: true },
+      exits: { conditions: [], takeProfitPct: 3, stopLossPct: 1.5, maxBars: 12 },
+    },
+  },
+  {
+    summary: 'A short, when MACD turns down in a 4h downtrend',
+    template: {
+      name: 'Momentum fade',
+      direction: 'short',
+      entryGroups: [
+        {
+          conditions: [
+            buildCondition('1h', 'macd', 'crossesBelow', 'macdSignal'),
+            buildCondition('4h', 'close', 'lt', 'ema50'),
+          ],
+        },
+      ],
+      filters: NO_FILTERS,
+      exits: { conditions: [], takeProfitPct: 5, stopLossPct: 2.5 },
+    },
+  },
+];
