@@ -120,8 +120,14 @@ def simulate_strategy(
             f"and {len(signals.exit)} exit flags"
         )
     trade_rows = kernel.allocate_trades(len(candles))
+    entry_indexes = signals.entry.nonzero()[0]
     trade_count, state = kernel.simulate_bars(
-        create_bars(candles), *signals, exits, _encode_position(position), trade_rows
+        create_bars(candles),
+        entry_indexes,
+        signals.exit,
+        exits,
+        _encode_position(position),
+        trade_rows,
     )
     return Simulation(trade_rows[:trade_count], state)
 
@@ -162,7 +168,7 @@ def create_exit_parameters(direction: Direction, exits: Exits) -> kernel.ExitPar
         stop_factor=stop_factor,
         trailing_factor=_compute_level_factor(-sign, exits.trailing_pct),
         target_factor=_compute_level_factor(sign, exits.take_profit_pct),
-        max_bars=math.nan if exits.max_bars is None else float(exits.max_bars),
+        max_bars=math.inf if exits.max_bars is None else float(exits.max_bars),
     )
 
 
