@@ -37,8 +37,8 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Keeps the newest queries that fit in `maxLength` characters, without their last error. */
-export function serializeCache(client: PersistedClient, maxLength = MAX_PERSISTED_LENGTH): string {
+/** Keeps the newest queries that fit in MAX_PERSISTED_LENGTH, without their last error. */
+function serializeCache(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
@@ -46,7 +46,7 @@ export function serializeCache(client: PersistedClient, maxLength = MAX_PERSISTE
   let totalLength = 0;
   for (const query of newestFirst) {
     const length = JSON.stringify(query).length;
-    if (totalLength + length > maxLength) continue;
+    if (totalLength + length > MAX_PERSISTED_LENGTH) continue;
     totalLength += length;
     queries.push({ ...query, state: { ...query.state, status: 'success', error: null } });
   }
