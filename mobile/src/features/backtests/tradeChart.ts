@@ -6,6 +6,8 @@ import { getChangeColor } from '@/theme';
 import type { BacktestRun } from './queries';
 import type { ListedTrade } from './trades';
 
+export type TradeSource = Pick<BacktestRun, 'symbol' | 'timeframe' | 'rules' | 'period'>;
+
 export interface TradeChartLayout {
   timeframe: Timeframe;
   /** The trade with a margin on both sides. */
@@ -47,7 +49,7 @@ const PANE_BY_INDICATOR: Partial<Record<Indicator, ChartPane>> = {
 };
 
 /** Returns the run's own timeframe, or a longer one if the trade or the plan calls for it. */
-function selectTimeframe(run: BacktestRun, durationMs: number, allowed: readonly Timeframe[]) {
+function selectTimeframe(run: TradeSource, durationMs: number, allowed: readonly Timeframe[]) {
   const minBarMs = Math.max(
     TIMEFRAME_DURATIONS_MS[run.timeframe],
     durationMs / MAX_TRADE_BAR_COUNT,
@@ -56,7 +58,7 @@ function selectTimeframe(run: BacktestRun, durationMs: number, allowed: readonly
 }
 
 function listStudies<Study>(
-  { rules }: BacktestRun,
+  { rules }: TradeSource,
   timeframe: Timeframe,
   studyByIndicator: Partial<Record<Indicator, Study>>,
 ): Study[] {
@@ -75,7 +77,7 @@ function widenRange({ from, to }: ChartRange, marginMs: number): ChartRange {
 }
 
 export function createTradeChartLayout(
-  run: BacktestRun,
+  run: TradeSource,
   trade: ListedTrade,
   allowedTimeframes: readonly Timeframe[],
 ): TradeChartLayout {

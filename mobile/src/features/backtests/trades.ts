@@ -1,4 +1,4 @@
-import type { ExitReason } from '@/api/generated/types.gen';
+import type { BacktestTrade, ExitReason } from '@/api/generated/types.gen';
 
 import type { BacktestRun } from './queries';
 
@@ -12,13 +12,14 @@ export interface ListedTrade {
   exit: { time: number; reason: ExitReason } | null;
 }
 
+export function convertClosedTrade(trade: BacktestTrade): ListedTrade {
+  const { entryTime, entryPrice, exitTime, exitPrice, pct, reason } = trade;
+  return { entryTime, entryPrice, finalPrice: exitPrice, pct, exit: { time: exitTime, reason } };
+}
+
 /** Returns the run's trades, newest first, so that an open position comes first. */
 export function listTrades({ tradesList, openTrade }: BacktestRun): ListedTrade[] {
-  const trades: ListedTrade[] = tradesList.map(({ exitTime, exitPrice, reason, ...trade }) => ({
-    ...trade,
-    finalPrice: exitPrice,
-    exit: { time: exitTime, reason },
-  }));
+  const trades = tradesList.map(convertClosedTrade);
   if (openTrade) trades.push({ ...openTrade, finalPrice: openTrade.lastPrice, exit: null });
   return trades.reverse();
 }
