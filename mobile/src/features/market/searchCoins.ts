@@ -3,20 +3,25 @@ import Fuse from 'fuse.js';
 import type { CoinSummary } from '@/api/generated/types.gen';
 
 import { COIN_NAMES } from './coinNames';
-import { getBaseAsset } from './symbols';
 
 // Allows one wrong letter in four, so a three-letter ticker must be typed exactly.
 const MATCH_THRESHOLD = 0.3;
 // A shorter text is taken for a ticker: it occurs inside too many names.
 const MIN_NAME_QUERY_LENGTH = 4;
 
+const SEPARATED_QUOTE_PATTERN = /[/_-].*$/;
+// Includes the partly typed "US", but only after a whole ticker: "SUS" begins SUSHI.
+const JOINED_QUOTE_PATTERN = /USDT?$|(?<=...)US$/;
+
 /** Reduces " eth ", "$ETH", "eth/usdt", "eth usdt" and "ethusdt" to "ETH". */
 function normalizeQuery(text: string): string {
-  const withoutPair = text
+  return text
     .trim()
     .toUpperCase()
-    .replace(/^\$|[/_-].*$/g, '');
-  return getBaseAsset(withoutPair).trim();
+    .replace(/^\$/, '')
+    .replace(SEPARATED_QUOTE_PATTERN, '')
+    .replace(JOINED_QUOTE_PATTERN, '')
+    .trim();
 }
 
 /** Returns the items whose coin matches `text`, best first; all of them when `text` is blank. */
