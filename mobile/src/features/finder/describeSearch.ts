@@ -1,0 +1,25 @@
+import type { FinderJobListItem, FinderJobRequest } from '@/api/generated/types.gen';
+import { getBaseAsset } from '@/features/market/symbols';
+import { DIRECTION_NAMES } from '@/features/rules';
+import { formatPercent } from '@/formatting';
+import type { Tone } from '@/theme';
+
+export type Search = Omit<FinderJobRequest, 'id'>;
+
+/** Returns a summary such as "ETH · Long · 1h". */
+export function summarizeSearch({ symbol, direction, timeframe }: Search): string {
+  return [getBaseAsset(symbol), DIRECTION_NAMES[direction], timeframe].join(' · ');
+}
+
+export function describeOutcome(job: FinderJobListItem): { label: string; tone: Tone } {
+  if (job.status === 'failed') return { label: 'Failed', tone: 'negative' };
+  if (!job.summary) {
+    return { label: `Searching ${formatPercent(100 * job.progress, 0)}`, tone: 'selection' };
+  }
+  const { acceptedCount, significantCount } = job.summary;
+  if (acceptedCount === 0) return { label: 'None accepted', tone: 'neutral' };
+  return {
+    label: `${acceptedCount} accepted`,
+    tone: significantCount > 0 ? 'positive' : 'neutral',
+  };
+}
