@@ -4,7 +4,7 @@ import asyncio
 import json
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import JSONResponse
 
 from dev.stand_ins.exchange.candles import CANDLE_MS, CANDLES_PER_DAY, Candle
@@ -21,24 +21,28 @@ from dev.stand_ins.exchange.market import SimulatedMarket
 
 MAX_PAGE_SIZE = 1000
 RETRY_AFTER_SECONDS = 2
-TIMEOUT_FAULT_SECONDS = 30
+DISCONNECT_POLL_SECONDS = 0.1
 
 
 def create_rest_router(market: SimulatedMarket) -> APIRouter:
     router = APIRouter()
 
     @router.get(f"{API_PATH}/time")
-    async def get_time() -> Response:
-        return await _inject_fault(market) or JSONResponse({"serverTime": market.get_time()})
+    async def get_time(request: Request) -> Response:
+        return await _inject_fault(market, request) or JSONResponse(
+            {"serverTime": market.get_time()}
+        )
 
     @router.get(f"{API_PATH}/exchangeInfo")
-    async def get_exchange_info() -> Response:
+    async def get_exchange_info(request: Request) -> Response:
         symbols = [_format_listing(coin) for coin in market.coins.values()]
-        return await _inject_fault(market) or JSONResponse({"timezone": "UTC", "symbols": symbols})
+        return await _inject_fault(market, request) or JSONResponse(
+            {"timezone": "UTC", "symbols": symbols}
+        )
 
     @router.get(f"{API_PATH}/ticker/24hr")
-    async def list_tickers(symbols: str | None = None) -> Response:
-        if failure := await _inject_fault(market):
+    async def list_tickers(request: Request, symbols: str | None = None) -> Response:
+        if failure := await _inject_fault(market, request):
             return failure
         requested_symbols = json.loads(symbols) if symbols else list(market.coins)
         if not market.coins.keys() >= set(requested_symbols):
@@ -49,13 +53,14 @@ def create_rest_router(market: SimulatedMarket) -> APIRouter:
 
     @router.get(f"{API_PATH}/klines")
     async def list_klines(
+        request: Request,
         symbol: str,
         interval: Literal["30m"],
         limit: Annotated[int, Query(ge=1)] = 500,
         start_time: Annotated[int | None, Query(alias="startTime")] = None,
         end_time: Annotated[int | None, Query(alias="endTime")] = None,
     ) -> Response:
-        if failure := await _inject_fault(market, symbol):
+        if failure := await _inject_fault(market, request, symbol):
             return failure
         if symbol not in market.coins:
             return _create_invalid_symbol_response()
@@ -81,12 +86,15 @@ def create_rest_router(market: SimulatedMarket) -> APIRouter:
     return router
 
 
-async def _inject_fault(market: SimulatedMarket, symbol: str | None = None) -> Response | None:
+async def _inject_fault(
+    market: SimulatedMarket, request: Request, symbol: str | None = None
+) -> Response | None:
     kind = market.faults.consume_fault(REQUEST_FAULTS, symbol)
     if kind is None:
         return None
     if kind is FaultKind.TIMEOUT:
-        await asyncio.sleep(TIMEOUT_FAULT_SECONDS)
+        while not await request.is_disconnected():
+            await asyncio.sleep(DISCONNECT_POLL_SECONDS)
         return Response(status_code=504)
     return JSONResponse(
         {"code": -1003, "msg": f"Injected fault: {kind}"},

@@ -73,7 +73,13 @@ class Exchange:
         return server_time
 
     async def fetch_listings(self) -> list[Listing]:
-        markets = await self._request(self._client.load_markets, reload=True)
+        markets = [
+            market
+            for market in await self._request(self._client.fetch_markets)
+            if market["spot"] and market["quote"] == self._quote_currency
+        ]
+        # ccxt keeps several copies of each market that it is given, and most have another quote.
+        self._client.set_markets(markets)
         return [
             Listing(
                 symbol=market["base"] + market["quote"],
@@ -81,8 +87,7 @@ class Exchange:
                 is_active=market["active"] is not False,
                 is_leveraged=_is_leveraged(market["info"]),
             )
-            for market in markets.values()
-            if market["spot"] and market["quote"] == self._quote_currency
+            for market in markets
         ]
 
     async def fetch_all_tickers(self) -> dict[str, Ticker]:

@@ -21,6 +21,8 @@ from wickline.market.series import discard_cached_series
 RECENT_CANDLE_COUNT = 999
 # Coins that take longer are announced by a later round.
 ROUND_TIMEOUT_SECONDS = 6
+# Bounds the candles in memory, and leaves the other jobs some of the adapter's request slots.
+MAX_CONCURRENT_COINS = 12
 
 
 class CloseCollector:
@@ -30,6 +32,7 @@ class CloseCollector:
         self._exchange = exchange
         self._tasks = tasks
         self._history_months = history_months
+        self._coin_slots = asyncio.Semaphore(MAX_CONCURRENT_COINS)
         self._close_time = 0
         self._unannounced_closes: dict[Timeframe, int] = {}
 
@@ -57,10 +60,13 @@ class CloseCollector:
         else:
             # Fetching the last stored candle again shows whether the exchange revised it.
             start_time = coin.last_close_time - CANDLE_MS
-        candles = await fetch_closed_candles(self._exchange, coin.symbol, start_time, market_time)
-        if not candles or candles[-1].open_time < (coin.last_close_time or 0):
-            return False
-        await self._store_candles(coin, candles, market_time)
+        async with self._coin_slots:
+            candles = await fetch_closed_candles(
+                self._exchange, coin.symbol, start_time, market_time
+            )
+            if not candles or candles[-1].open_time < (coin.last_close_time or 0):
+                return False
+            await self._store_candles(coin, candles, market_time)
         return candles[-1].open_time + CANDLE_MS == close_time
 
     async def _store_candles(

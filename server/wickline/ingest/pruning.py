@@ -4,14 +4,15 @@ from sqlalchemy.orm import Session
 from wickline.engine.timeframes import Timeframe
 from wickline.market.models import Coin, MarketState, Snapshot
 from wickline.market.snapshots import RETAINED_SNAPSHOT_COUNT
-from wickline.strategies.models import Strategy, StrategyStatus
+from wickline.strategies.activation import IS_LIVE
+from wickline.strategies.models import Strategy
 
 
 def prune_snapshots(session: Session) -> None:
     """Delete old snapshots, except those that a live strategy or the market state will read."""
     oldest_evaluated_close = (
         select(func.min(Strategy.last_evaluated_close))
-        .where(Strategy.symbol == Coin.symbol, Strategy.status == StrategyStatus.LIVE)
+        .where(Strategy.symbol == Coin.symbol, IS_LIVE)
         .scalar_subquery()
     )
     latest_state_time = select(func.max(MarketState.time)).scalar_subquery()

@@ -7,12 +7,14 @@ from sqlalchemy.orm import Session
 
 from wickline.market.coins import BTC_SYMBOL
 from wickline.market.models import Coin
-from wickline.strategies.models import Strategy, StrategyStatus
+from wickline.strategies.activation import IS_LIVE
+from wickline.strategies.models import Strategy
 
-HAS_LIVE_STRATEGY = exists().where(
-    Strategy.symbol == Coin.symbol, Strategy.status == StrategyStatus.LIVE
+HAS_LIVE_STRATEGY = exists().where(Strategy.symbol == Coin.symbol, IS_LIVE)
+# A coin that leaves the ranking during its backfill still completes it.
+IS_TRACKED = Coin.active & or_(
+    Coin.rank.is_not(None), Coin.symbol == BTC_SYMBOL, ~Coin.history_ready, HAS_LIVE_STRATEGY
 )
-IS_TRACKED = Coin.active & or_(Coin.rank.is_not(None), Coin.symbol == BTC_SYMBOL, HAS_LIVE_STRATEGY)
 # Bitcoin comes first, since market state and relisting detection depend on its candles.
 PRIORITY_ORDER = (Coin.symbol != BTC_SYMBOL, Coin.rank)
 

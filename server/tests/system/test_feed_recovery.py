@@ -1,0 +1,149 @@
+"""The real ingest process, killed, stalled, duplicated and cut off from its servers."""
+
+import os
+import signal
+import subprocess
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import create_engine, func, select
+from sqlalchemy.orm import Session
+
+from dev.databases import Storage
+from dev.paths import ROOT_DIRECTORY
+from dev.polling import wait_until
+from dev.private_servers import start_private_postgres, start_private_redis
+from dev.stack import start_temporary_stack
+from tests.support.feed import StandInExchange, list_stored_candles
+from wickline.engine.timeframes import DAY_MS, Timeframe
+from wickline.market.market_state import get_latest_market_state
+from wickline.market.models import Candle, Coin
+from wickline.market.snapshots import list_snapshots
+from wickline.market.status import get_feed_status
+
+CANDLES_PER_DAY = 48
+
+
+class FeedStack:
+    def __init__(self, stack):
+        self.stack = stack
+        self.exchange = StandInExchange(stack.stand_ins_url)
+        self.engine = create_engine(stack.storage.database_url, pool_pre_ping=True)
+
+    def query_database(self, read):
+        self.stack.require_running_processes()
+        with Session(self.engine) as session:
+            return read(session)
+
+    def wait_for_history(self):
+        wait_until(
+            lambda: self.query_database(get_feed_status).history_ready,
+            "the history is ready",
+            timeout_seconds=300,
+        )
+
+    def start_extra_ingest(self, **environment):
+        return subprocess.Popen(
+            self.stack.commands["ingest"],
+            cwd=ROOT_DIRECTORY,
+            env=os.environ | self.stack.environment | environment,
+            stderr=subprocess.PIPE,
+            text=True,
+        )
+
+    def assert_candles_match_the_exchange(self):
+        with Session(self.engine) as session:
+            coins = session.scalars(select(Coin)).all()
+            assert len(coins) == 2
+            for coin in coins:
+                expected = self.exchange.list_closed_candles(coin.symbol, coin.backfill_start_time)
+                assert list_stored_candles(session, coin.symbol) == expected
+
+
+@contextmanager
+def start_feed_stack(environment, servers=None):
+    environment = {"DEV_MARKET_COIN_COUNT": "2", **environment}
+    with start_temporary_stack(["stand-ins", "ingest"], environment, servers=servers) as stack:
+        feed = FeedStack(stack)
+        try:
+            yield feed
+        finally:
+            feed.engine.dispose()
+
+
+@pytest.fixture(scope="module")
+def feed():
+    with start_feed_stack({"FEED_HISTORY_MONTHS": "2"}) as feed_stack:
+        feed_stack.wait_for_history()
+        yield feed_stack
+
+
+def count_candles(session):
+    return session.scalar(select(func.count()).select_from(Candle))
+
+
+def test_kill_during_the_backfill_ends_with_the_same_candles():
+    # The throttle stretches the backfill over minutes, so that the kill lands inside it.
+    with start_feed_stack({"EXCHANGE_RATE_LIMIT_MS": "500", "EXCHANGE_PAGE_SIZE": "100"}) as feed:
+        wait_until(lambda: feed.query_database(count_candles) > 2200, "older candles arrive")
+        feed.stack.kill_process("ingest")
+        assert feed.query_database(get_feed_status).ready_coin_count == 0
+
+        feed.stack.environment |= {"EXCHANGE_RATE_LIMIT_MS": "0", "EXCHANGE_PAGE_SIZE": "1000"}
+        feed.stack.start_process("ingest")
+        feed.wait_for_history()
+
+        feed.assert_candles_match_the_exchange()
+
+
+def test_stall_of_one_day_ends_with_the_same_candles(feed):
+    feed.exchange.post_control("stall", stalled=True)
+    close_time = feed.exchange.close_candles(CANDLES_PER_DAY)
+    assert feed.query_database(get_feed_status).is_stale
+
+    feed.exchange.post_control("stall", stalled=False)
+    feed.exchange.close_candles(0)
+
+    feed.assert_candles_match_the_exchange()
+    snapshots = feed.query_database(
+        lambda session: list_snapshots(
+            session, "ETHUSDT", Timeframe.THIRTY_MINUTES, from_time=close_time - DAY_MS
+        )
+    )
+    assert len(snapshots) == CANDLES_PER_DAY
+    assert close_time - feed.query_database(get_latest_market_state).time < DAY_MS / 6
+
+
+def test_second_process_does_no_harm_and_stops_cleanly(feed):
+    with feed.start_extra_ingest() as process:
+        try:
+            assert any("stands by" in line for line in process.stderr)
+            feed.exchange.close_candles(2)
+        finally:
+            process.send_signal(signal.SIGTERM)
+
+    assert process.returncode == 0
+    feed.assert_candles_match_the_exchange()
+
+
+def test_process_refuses_to_start_on_another_feed(feed):
+    with feed.start_extra_ingest(FEED_ID="real-exchange", FEED_IS_SAMPLE="false") as process:
+        _, output = process.communicate()
+
+    assert process.returncode == 1
+    assert "'real-exchange'" in output
+    assert "Traceback" not in output
+
+
+def test_ingestion_survives_restarts_of_postgresql_and_redis():
+    with start_private_postgres() as postgres, start_private_redis() as redis:
+        servers = Storage(postgres.url, redis.url, "feed")
+        with start_feed_stack({"FEED_HISTORY_MONTHS": "2"}, servers) as feed:
+            feed.wait_for_history()
+            for server in (postgres, redis):
+                server.stop()
+                feed.exchange.close_candles(wait=False)
+                server.start()
+                feed.exchange.close_candles()
+
+            feed.assert_candles_match_the_exchange()
