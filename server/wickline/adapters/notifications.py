@@ -1,5 +1,7 @@
 """What the push gateway and chat bridge adapters share."""
 
+import ssl
+import threading
 from dataclasses import dataclass
 from enum import Enum, auto
 from functools import cache
@@ -27,23 +29,25 @@ class SendResult(Enum):
 
 
 @cache
-def get_http_client() -> httpx2.Client:
-    # The callers' thread count bounds the connections; waiting for one would count as a timeout.
-    return httpx2.Client(limits=httpx2.Limits(max_connections=None))
+def get_ssl_context() -> ssl.SSLContext:
+    return httpx2.create_ssl_context()
+
+
+@cache
+def get_http_client(thread_id: int) -> httpx2.Client:
+    """Return the client of one thread. A shared pool scans all its connections on each request."""
+    return httpx2.Client(verify=get_ssl_context())
 
 
 def post_json(url: str, content: bytes, headers: dict[str, str]) -> httpx2.Response:
     """Return the 2xx response, or raise `httpx2.HTTPError`."""
-    return (
-        get_http_client()
-        .post(
-            url,
-            content=content,
-            headers={"Content-Type": "application/json"} | headers,
-            timeout=REQUEST_TIMEOUT_SECONDS,
-        )
-        .raise_for_status()
+    response = get_http_client(threading.get_ident()).post(
+        url,
+        content=content,
+        headers={"Content-Type": "application/json"} | headers,
+        timeout=REQUEST_TIMEOUT_SECONDS,
     )
+    return response.raise_for_status()
 
 
 def describe_request_error(error: Exception) -> str:

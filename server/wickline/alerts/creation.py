@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from wickline.accounts.models import User
 from wickline.alerts.delivery import enqueue_delivery
-from wickline.alerts.destinations import load_destinations
+from wickline.alerts.destinations import IS_LISTED_USER, load_destinations
 from wickline.alerts.events import publish_alerts_changed
 from wickline.alerts.models import Alert, AlertChannel, Delivery
 from wickline.core.bulk import insert_new_rows, insert_rows
@@ -22,6 +22,12 @@ from wickline.engine.rules import Direction
 from wickline.engine.simulation import ExitReason, TransitionKind
 from wickline.engine.timeframes import Timeframe
 from wickline.plans.limits import PLAN_LIMITS
+
+LOCK_RECIPIENTS = (
+    select(User.id, User.plan)
+    .where(IS_LISTED_USER)
+    .with_for_update(read=True, key_share=True, skip_locked=True)
+)
 
 
 class AlertValues(TypedDict):
@@ -51,11 +57,7 @@ def lock_recipients(session: Session, user_ids: Collection[UUID]) -> dict[UUID, 
     """
     if not user_ids:
         return {}
-    rows = session.execute(
-        select(User.id, User.plan)
-        .where(User.id.in_(user_ids))
-        .with_for_update(read=True, key_share=True, skip_locked=True)
-    )
+    rows = session.execute(LOCK_RECIPIENTS, {"user_ids": list(user_ids)})
     return {
         user_id: HIGH_PRIORITY if PLAN_LIMITS[plan].priority_alerts else NORMAL_PRIORITY
         for user_id, plan in rows

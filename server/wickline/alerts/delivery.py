@@ -94,11 +94,13 @@ def attempt_deliveries(
         if result is SendResult.DESTINATION_GONE:
             dead_destinations.add(destination)
 
+    changed_user_ids = set()
     for delivery, alert in batch:
         previous_status = delivery.status
         record_attempt(delivery, results_by_alert[alert.id])
         if delivery.status is not previous_status:
-            publish_alerts_changed(session, [alert.user_id])
+            changed_user_ids.add(alert.user_id)
+    publish_alerts_changed(session, changed_user_ids)
     return dead_destinations
 
 

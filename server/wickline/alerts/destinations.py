@@ -6,7 +6,7 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from wickline.accounts.models import PushPlatform, PushToken, User
@@ -18,6 +18,14 @@ from wickline.alerts.models import AlertChannel
 from wickline.core.settings import get_settings
 
 MAX_CONCURRENT_REQUESTS = 128
+
+IS_LISTED_USER = User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
+SELECT_DEVICES = (
+    select(PushToken.user_id, PushToken.token, PushToken.platform)
+    .join(User)
+    .where(IS_LISTED_USER, User.push_enabled)
+)
+SELECT_CHATS = select(User.id, User.chat_id).where(IS_LISTED_USER, User.chat_id.is_not(None))
 
 request_executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, thread_name_prefix="delivery")
 
@@ -50,29 +58,18 @@ def is_channel_available(channel: AlertChannel) -> bool:
     return url is not None
 
 
-def list_devices(session: Session, user_ids: Collection[UUID]) -> Sequence[Destination]:
-    rows = session.execute(
-        select(PushToken.user_id, PushToken.token, PushToken.platform)
-        .join(User)
-        .where(User.id.in_(user_ids), User.push_enabled)
-    )
-    return [Device(*row) for row in rows]
-
-
-def list_chats(session: Session, user_ids: Collection[UUID]) -> Sequence[Destination]:
-    rows = session.execute(select(User.id, User.chat_id).where(User.id.in_(user_ids)))
-    return [Chat(user_id, chat_id) for user_id, chat_id in rows if chat_id is not None]
-
-
 def load_destinations(
     session: Session, channel: AlertChannel, user_ids: Collection[UUID]
 ) -> dict[UUID, list[Destination]]:
     """Return the destinations by user id, without the users whom `channel` cannot reach."""
     if not is_channel_available(channel):
         return {}
-    list_destinations = list_devices if channel is AlertChannel.PUSH else list_chats
+    query, destination_class = (
+        (SELECT_DEVICES, Device) if channel is AlertChannel.PUSH else (SELECT_CHATS, Chat)
+    )
     destinations = defaultdict(list)
-    for destination in list_destinations(session, user_ids):
+    for row in session.execute(query, {"user_ids": list(user_ids)}):
+        destination = destination_class(*row)
         destinations[destination.user_id].append(destination)
     return dict(destinations)
 

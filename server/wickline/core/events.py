@@ -4,6 +4,7 @@ An event only prompts the app to update; a lost one is made up for by the app's 
 """
 
 import logging
+from collections.abc import Collection
 from functools import partial
 from uuid import UUID
 
@@ -23,11 +24,26 @@ def build_event_channel(user_id: UUID | None) -> str:
 
 
 def publish_event(event: ApiModel, *, user_id: UUID | None) -> None:
+    publish_to_users(event, [user_id])
+
+
+def publish_to_users(event: ApiModel, user_ids: Collection[UUID | None]) -> None:
+    """Publish `event` on the channel of each of `user_ids`, in one round trip."""
+    message = event.model_dump_json()
+    pipeline = get_redis().pipeline(transaction=False)
+    for user_id in user_ids:
+        pipeline.publish(build_event_channel(user_id), message)
     try:
-        get_redis().publish(build_event_channel(user_id), event.model_dump_json())
+        pipeline.execute()
     except RedisError as error:
         logger.warning("Could not publish %s: %s", type(event).__name__, error)
 
 
 def publish_after_commit(session: Session, event: ApiModel, *, user_id: UUID | None) -> None:
     run_after_commit(session, partial(publish_event, event, user_id=user_id))
+
+
+def publish_to_users_after_commit(
+    session: Session, event: ApiModel, user_ids: Collection[UUID]
+) -> None:
+    run_after_commit(session, partial(publish_to_users, event, user_ids))

@@ -2,15 +2,14 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import case, func, select
+from sqlalchemy import Text, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from wickline.alerts.creation import lock_recipients, store_alerts
 from wickline.core.bulk import insert_rows, update_rows
-from wickline.core.events import publish_after_commit
+from wickline.core.events import publish_after_commit, publish_to_users_after_commit
 from wickline.engine.arrays import convert_to_decimal
 from wickline.engine.filters import EMPTY_MARKET_HISTORY, MARKET_STATE_TIMEFRAME
-from wickline.engine.rules import StrategyRules
 from wickline.engine.simulation import Trade
 from wickline.engine.timeframes import DURATIONS_MS
 from wickline.live.models import LiveTrade
@@ -22,7 +21,7 @@ from wickline.market.market_state import load_market_history
 from wickline.market.models import Coin, MarketState
 from wickline.strategies.activation import IS_LIVE
 from wickline.strategies.models import Strategy
-from wickline.strategies.service import publish_strategies_changed
+from wickline.strategies.schemas import StrategiesChangedEvent
 
 NEXT_CLOSE = Strategy.last_evaluated_close + case(DURATIONS_MS, value=Strategy.timeframe)
 LAST_MARKET_STATE_TIME = select(func.max(MarketState.time)).scalar_subquery()
@@ -37,6 +36,33 @@ IS_DUE = (
     )
 )
 
+RULES_JSON = func.json_build_object(
+    *("direction", Strategy.direction),
+    *("entryGroups", Strategy.entry_groups),
+    *("filters", Strategy.filters),
+    *("exits", Strategy.exits),
+).cast(Text)
+# A strategy that a request is changing is skipped; if it stays live, the sweep evaluates it.
+LOCK_DUE_STRATEGIES = (
+    select(
+        Strategy.id,
+        Strategy.user_id,
+        Strategy.name,
+        Strategy.timeframe,
+        Strategy.rules_digest,
+        Strategy.last_evaluated_close,
+        Strategy.has_market_filters,
+        Strategy.position,
+        RULES_JSON,
+    )
+    .where(Strategy.symbol == bindparam("symbol"), IS_DUE)
+    .with_for_update(of=Strategy, key_share=True, skip_locked=True)
+)
+# Two evaluations of one coin run in turn, so that neither skips rows that the other holds.
+LOCK_COIN_EVALUATION = select(
+    Coin.base, func.pg_advisory_xact_lock(func.hashtext("live:" + Coin.symbol))
+).where(Coin.symbol == bindparam("symbol"))
+
 
 def list_due_symbols(session: Session) -> Sequence[str]:
     """Return the coins that have a live strategy with a close left to evaluate."""
@@ -45,12 +71,12 @@ def list_due_symbols(session: Session) -> Sequence[str]:
 
 def evaluate_strategies(session: Session, symbol: str) -> None:
     """Advance the due strategies on `symbol`, and store their positions, trades and alerts."""
-    # Two evaluations of one coin run in turn, so that neither skips rows that the other holds.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"live:{symbol}"))))
-    strategies = lock_due_strategies(session, symbol)
+    parameters = {"symbol": symbol}
+    base = session.execute(LOCK_COIN_EVALUATION, parameters).scalar_one()
+    strategies = list(map(DueStrategy._make, session.execute(LOCK_DUE_STRATEGIES, parameters)))
     if not strategies:
         return
-    context = load_context(session, symbol, strategies)
+    context = load_context(session, symbol, base, strategies)
     progresses = [
         progress
         for strategy in strategies
@@ -62,53 +88,16 @@ def evaluate_strategies(session: Session, symbol: str) -> None:
         publish_after_commit(session, event, user_id=None)
 
 
-def lock_due_strategies(session: Session, symbol: str) -> list[DueStrategy]:
-    """Skip a strategy that a request is changing; if it stays live, the sweep evaluates it."""
-    rows = session.execute(
-        select(
-            Strategy.id,
-            Strategy.user_id,
-            Strategy.name,
-            Strategy.timeframe,
-            Strategy.rules_digest,
-            Strategy.last_evaluated_close,
-            Strategy.position,
-            Strategy.direction,
-            Strategy.entry_groups,
-            Strategy.filters,
-            Strategy.exits,
-        )
-        .where(Strategy.symbol == symbol, IS_DUE)
-        .with_for_update(of=Strategy, key_share=True, skip_locked=True)
-    )
-    return [
-        DueStrategy(
-            id=row.id,
-            user_id=row.user_id,
-            name=row.name,
-            timeframe=row.timeframe,
-            rules_digest=row.rules_digest,
-            last_evaluated_close=row.last_evaluated_close,
-            position=row.position,
-            rules=StrategyRules(
-                direction=row.direction,
-                entry_groups=row.entry_groups,
-                filters=row.filters,
-                exits=row.exits,
-            ),
-        )
-        for row in rows
-    ]
-
-
-def load_context(session: Session, symbol: str, strategies: Sequence[DueStrategy]) -> CoinContext:
+def load_context(
+    session: Session, symbol: str, base: str, strategies: Sequence[DueStrategy]
+) -> CoinContext:
     oldest_close = min(strategy.last_evaluated_close for strategy in strategies)
     market = EMPTY_MARKET_HISTORY
-    if any(strategy.rules.filters.is_active for strategy in strategies):
+    if any(strategy.has_market_filters for strategy in strategies):
         market = load_market_history(session, from_time=oldest_close)
     return CoinContext(
         symbol=symbol,
-        base=session.get_one(Coin, symbol).base,
+        base=base,
         window=load_window(session, symbol, after_close=oldest_close),
         market=market,
         market_time=get_market_time(session),
@@ -125,8 +114,8 @@ def store_progress(session: Session, progresses: Sequence[Progress]) -> None:
     trade_rows = [build_trade_row(item.strategy, trade) for item in stored for trade in item.trades]
     insert_rows(session, LiveTrade, trade_rows)
     store_alerts(session, [alert for progress in stored for alert in progress.alerts], priorities)
-    for user_id in priorities:
-        publish_strategies_changed(session, user_id)
+    event = StrategiesChangedEvent(type="strategiesChanged")
+    publish_to_users_after_commit(session, event, priorities.keys())
 
 
 def build_position_row(progress: Progress) -> dict[str, object]:

@@ -5,13 +5,16 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
+
 from wickline.alerts.creation import AlertValues
 from wickline.engine.arrays import convert_to_decimal
 from wickline.engine.filters import MARKET_STATE_TIMEFRAME, MarketHistory
 from wickline.engine.rules import Direction, StrategyRules
-from wickline.engine.signals import compute_signals
+from wickline.engine.signals import Signals, compute_signals
 from wickline.engine.simulation import (
     Position,
+    PositionPhase,
     Trade,
     Transition,
     TransitionKind,
@@ -31,8 +34,10 @@ class DueStrategy(NamedTuple):
     timeframe: Timeframe
     rules_digest: str
     last_evaluated_close: int
+    has_market_filters: bool
     position: Position
-    rules: StrategyRules
+    # Parsed one strategy at a time: a coin's worth of rule objects would slow garbage collection.
+    rules_json: str
 
 
 @dataclass(frozen=True, eq=False)
@@ -64,29 +69,32 @@ def get_market_horizon(market: MarketHistory) -> int:
 
 def advance_strategy(strategy: DueStrategy, context: CoinContext) -> Progress | None:
     """Simulate the bars since the last evaluated close. Return None if none can be evaluated."""
-    rules, timeframe = strategy.rules, strategy.timeframe
+    timeframe = strategy.timeframe
     bars = context.window.bars[timeframe]
     end_time = bars.candles.last_close_time
     if is_stale(end_time, timeframe, context.market_time):
         return None
-    if rules.filters.is_active:
+    if strategy.has_market_filters:
         end_time = min(end_time, get_market_horizon(context.market))
     new_bars = bars.candles.find_range(strategy.last_evaluated_close, end_time)
     if new_bars.start == new_bars.stop:
         return None
 
+    rules = StrategyRules.model_validate(from_json(strategy.rules_json))
     signals = compute_signals(rules, context.window.evaluator, context.market)
-    signals = signals._replace(entry=signals.entry & bars.arrived_on_time)
+    signals = Signals(signals.entry & bars.arrived_on_time, signals.exit)
     exits = create_exit_parameters(rules.direction, rules.exits)
     last_close = int(bars.indicators.close_time[new_bars.stop - 1])
     progress = Progress(strategy, strategy.position, last_close)
     for index in range(new_bars.start, new_bars.stop):
+        if progress.position.phase is PositionPhase.FLAT and not signals.entry[index]:
+            continue
         bar = slice(index, index + 1)
         progress.position, transition, trade = advance_position(
             bars.candles[bar], signals.select_range(bar), exits, progress.position
         )
         if transition is not None:
-            progress.alerts.append(build_alert(strategy, transition, context))
+            progress.alerts.append(build_alert(strategy, rules, transition, context))
         if trade is not None:
             progress.trades.append(trade)
     return progress
@@ -106,10 +114,12 @@ def estimate_stop_and_target(
     return select_nearest(stops, default=None), levels.take_profit
 
 
-def build_alert(strategy: DueStrategy, transition: Transition, context: CoinContext) -> AlertValues:
+def build_alert(
+    strategy: DueStrategy, rules: StrategyRules, transition: Transition, context: CoinContext
+) -> AlertValues:
     stop_price = target_price = None
     if transition.kind is TransitionKind.ENTRY:
-        stop_price, target_price = estimate_stop_and_target(strategy.rules, transition.price)
+        stop_price, target_price = estimate_stop_and_target(rules, transition.price)
     close_time = transition.candle_time + strategy.timeframe.duration_ms
     return AlertValues(
         id=uuid4(),
@@ -119,7 +129,7 @@ def build_alert(strategy: DueStrategy, transition: Transition, context: CoinCont
         symbol=context.symbol,
         base=context.base,
         timeframe=strategy.timeframe,
-        direction=strategy.rules.direction,
+        direction=rules.direction,
         kind=transition.kind,
         candle_time=transition.candle_time,
         price=convert_to_decimal(transition.price),
