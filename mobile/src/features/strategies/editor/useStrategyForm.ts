@@ -11,9 +11,10 @@ import { useUnsavedEdits, type Baseline, type UnsavedEdit } from './unsavedEdits
 export type EditorState = ReturnType<typeof useStrategyForm>;
 
 /** Hides an error while its field is first being typed in. */
-export function getVisibleError(field: AnyFieldApi): string | undefined {
-  const { isBlurred, errors } = field.state.meta;
-  return isBlurred || field.form.state.submissionAttempts > 0 ? errors[0]?.message : undefined;
+export function getVisibleError({ form, name, state }: AnyFieldApi): string | undefined {
+  if (!state.meta.isBlurred && form.state.submissionAttempts === 0) return undefined;
+  // The field's own errors are cleared when its section collapses; the form's are not.
+  return form.state.errorMap.onChange?.[name]?.[0]?.message;
 }
 
 export function createBaseline(content: StrategyContent, version: number | null): Baseline {

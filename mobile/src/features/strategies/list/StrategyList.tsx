@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
@@ -65,10 +64,10 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
   const selected = strategies.find(({ id }) => id === menuStrategy?.id) ?? menuStrategy;
   return (
     <>
-      <FlashList
+      {/* FlashList 2.0 throws when a row is removed while another screen covers the list. */}
+      <FlatList
         data={strategies}
         extraData={liveSummaries}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.item}>
             <StrategyCard
@@ -79,8 +78,6 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
             />
           </View>
         )}
-        // The default would keep a new strategy out of view, above the first card.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+
+import type { StrategyResponse } from '../../mobile/src/api/generated/types.gen';
+import { API_URL } from '../support/addresses';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import {
+  buildCondition,
+  createLiveStrategy,
+  createStrategy,
+  listStrategies,
+} from '../support/strategies';
+import { openTab, signIn, type TestUser } from '../support/users';
+
+const ENTRY_GROUPS = [
+  {
+    conditions: [
+      buildCondition(),
+      buildCondition({
+        indicator: 'close',
+        timeframe: '4h',
+        comparator: 'gt',
+        operand: { indicator: 'ema200' },
+      }),
+    ],
+  },
+  { conditions: [buildCondition({ indicator: 'close', operand: { indicator: 'bbLower' } })] },
+];
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function runBacktest(user: TestUser, { id }: StrategyResponse): Promise<void> {
+  await user.api.post('/backtests', { strategyId: id });
+  await expect
+    .poll(async () => (await listStrategies(user)).find((item) => item.id === id)?.lastBacktest)
+    .toBeTruthy();
+}
+
+test('no strategies, and a new one', async ({ page, user }) => {
+  await signIn(page, user);
+  await openTab(page, 'Strategies');
+  await expect(page.getByText('No strategies yet')).toBeVisible();
+  await captureScreen(page, 'strategies-empty');
+
+  await clickButton(page, 'Create a strategy');
+  await captureScreen(page, 'editor-new');
+
+  await page.getByRole('textbox', { name: 'Stop-loss' }).fill('1,2,3');
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Give the strategy a name.')).toBeVisible();
+  await captureScreen(page, 'editor-errors');
+
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'editor-leave');
+});
+
+test('strategies loading and failed', async ({ page, user }) => {
+  const { promise: isReleased, resolve: release } = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/strategies`, async (route) => {
+    await isReleased;
+    await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  });
+  await signIn(page, user);
+  await openTab(page, 'Strategies');
+  await captureScreen(page, 'strategies-loading');
+
+  release();
+  await expect(page.getByText("Couldn't load your strategies")).toBeVisible();
+  await captureScreen(page, 'strategies-error');
+});
+
+test('strategies and their actions', async ({ page, context, user }) => {
+  const name = 'VWAP reclaim after a long weekend drift, second attempt';
+  await createStrategy(user, { name, symbol: 'PEPEUSDT' });
+  const paused = await createLiveStrategy(user, { name: 'Band squeeze', symbol: 'BTCUSDT' });
+  await runBacktest(user, paused);
+  await user.api.post(`/strategies/${paused.id}/pause`);
+  await user.api.put(`/strategies/${paused.id}`, { ...paused, direction: 'short' });
+  await runBacktest(
+    user,
+    await createLiveStrategy(user, {
+      name: 'Momentum fade',
+      symbol: 'SOLUSDT',
+      direction: 'short',
+    }),
+  );
+  await runBacktest(
+    user,
+    await createLiveStrategy(user, { name: 'Dip in an uptrend', entryGroups: ENTRY_GROUPS }),
+  );
+  await signIn(page, user);
+  await openTab(page, 'Strategies');
+  await expect(page.getByText(/^Waiting ·/).first()).toBeVisible();
+  await captureScreen(page, 'strategies');
+
+  await clickButton(page, 'Actions for Dip in an uptrend');
+  await captureScreen(page, 'strategies-menu');
+  await clickButton(page, 'Delete');
+  await captureScreen(page, 'strategies-delete');
+  await clickButton(page, 'Cancel');
+
+  await clickButton(page, /^Start from an example/);
+  await captureScreen(page, 'strategies-examples');
+  await clickButton(page, /^Oversold bounce/);
+  await context.setOffline(true);
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Edit strategy' })).toBeVisible();
+  await captureScreen(page, 'editor-offline');
+  await clickButton(page, 'Back');
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, -2000);
+  await captureScreen(page, 'strategies-offline');
+});
+
+test('editor and its sheets', async ({ page, user }) => {
+  const strategy = await createStrategy(user, {
+    name: 'Dip in an uptrend',
+    entryGroups: ENTRY_GROUPS,
+    filters: { btcAgree: true, sentiment: 'fear', breadth: false },
+    exits: { conditions: [], takeProfitPct: 4, stopLossPct: 2, maxBars: 48 },
+  });
+  await signIn(page, user, `/editor/${strategy.id}`);
+  await expect(page.getByText(/^Go long ETH/)).toBeVisible();
+  await captureScreen(page, 'editor');
+
+  await clickButton(page, /^Edit 1h RSI/);
+  await expect(page.getByText(/^now /)).toBeVisible();
+  await captureScreen(page, 'editor-condition');
+  await clickButton(page, 'Indicator: RSI');
+  await captureScreen(page, 'editor-indicators');
+  await page.getByRole('radio', { name: 'MACD histogram' }).click();
+  await page.getByRole('textbox', { name: 'Value' }).fill('-0,0004');
+  await captureScreen(page, 'editor-condition-macd');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, /^Enter when/);
+  await clickButton(page, /^Market filters/);
+  await captureScreen(page, 'editor-filters');
+  await clickButton(page, /^Market filters/);
+  await clickButton(page, /^Exit when/);
+  await captureScreen(page, 'editor-exits');
+
+  await user.api.put(`/strategies/${strategy.id}`, { ...strategy, name: 'Edited on the web' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Which version do you want to keep?')).toBeVisible();
+  await captureScreen(page, 'editor-conflict');
+});
