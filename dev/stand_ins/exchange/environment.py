@@ -20,6 +20,7 @@ def build_feed_environment(stand_ins_url: str, environment: Mapping[str, str]) -
         "FEED_ID": f"stand-in-{state.market_name}-{state.history_end_time}",
         "FEED_IS_SAMPLE": "true",
         "FEED_POLL_INTERVAL_SECONDS": "0.25",
+        "FEED_PRICE_INTERVAL_SECONDS": "2",
         "FEED_LISTING_INTERVAL_SECONDS": "3",
         "FEED_SENTIMENT_INTERVAL_SECONDS": "3",
         "FEED_MAX_RETRY_DELAY_SECONDS": "3",

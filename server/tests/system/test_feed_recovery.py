@@ -83,13 +83,13 @@ def count_candles(session):
 
 
 def test_kill_during_the_backfill_ends_with_the_same_candles():
-    # The throttle stretches the backfill over minutes, so that the kill lands inside it.
-    with start_feed_stack({"EXCHANGE_RATE_LIMIT_MS": "500", "EXCHANGE_PAGE_SIZE": "100"}) as feed:
+    # Tiny pages stretch the backfill over thousands of requests, so that the kill lands inside it.
+    with start_feed_stack({"EXCHANGE_PAGE_SIZE": "10"}) as feed:
         wait_until(lambda: feed.query_database(count_candles) > 2200, "older candles arrive")
         feed.stack.kill_process("ingest")
         assert feed.query_database(get_feed_status).ready_coin_count == 0
 
-        feed.stack.environment |= {"EXCHANGE_RATE_LIMIT_MS": "0", "EXCHANGE_PAGE_SIZE": "1000"}
+        del feed.stack.environment["EXCHANGE_PAGE_SIZE"]
         feed.stack.start_process("ingest")
         feed.wait_for_history()
 

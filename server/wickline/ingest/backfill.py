@@ -27,7 +27,6 @@ logger = logging.getLogger(__name__)
 MAX_CONCURRENT_COINS = 3
 # The market history goes ahead without a few coins that keep failing, but not in an outage.
 MAX_OMITTED_COINS = 5
-OMISSION_FAILURE_COUNT = 8
 
 
 class Backfiller:
@@ -45,8 +44,7 @@ class Backfiller:
             await run_transaction(store_market_history)
 
     def _can_omit(self, coin: Coin) -> bool:
-        failure_count = self._tasks.failure_counts[coin.symbol]
-        return coin.symbol != BTC_SYMBOL and failure_count >= OMISSION_FAILURE_COUNT
+        return coin.symbol != BTC_SYMBOL and self._tasks.has_kept_failing(coin.symbol)
 
     async def _backfill_coin(self, coin: Coin) -> bool:
         if coin.last_close_time is None:

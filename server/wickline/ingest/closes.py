@@ -20,7 +20,7 @@ from wickline.market.series import discard_cached_series
 # With the open candle, one full page: enough for every indicator of a label on 4h.
 RECENT_CANDLE_COUNT = 999
 # Coins that take longer are announced by a later round.
-ROUND_TIMEOUT_SECONDS = 6
+ROUND_TIMEOUT_SECONDS = 8
 # Bounds the candles in memory, and leaves the other jobs some of the adapter's request slots.
 MAX_CONCURRENT_COINS = 12
 

@@ -22,8 +22,7 @@ ResultT = TypeVar("ResultT")
 
 DATABASE_ERRORS = (OperationalError, psycopg.OperationalError)
 MAX_BACKOFF_EXPONENT = 16
-# A coin that has had nothing to fetch on this many attempts in a row is logged, once.
-REPORTED_ATTEMPT_COUNT = 6
+PERSISTENT_FAILURE_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -79,7 +78,7 @@ class CoinTasks:
     """Runs at most one task per coin, so that a slow or failing coin holds up no other."""
 
     def __init__(self, job_name: str, task_group: asyncio.TaskGroup, backoff: Backoff) -> None:
-        self.failure_counts: Counter[str] = Counter()
+        self._failure_counts: Counter[str] = Counter()
         self._job_name = job_name
         self._task_group = task_group
         self._backoff = backoff
@@ -90,13 +89,18 @@ class CoinTasks:
         is_backing_off = time.monotonic() < self._retry_times.get(symbol, 0)
         return symbol not in self._running_symbols and not is_backing_off
 
+    def has_kept_failing(self, symbol: str) -> bool:
+        """Return whether the coin has failed many times in a row, and is not being retried now."""
+        is_running = symbol in self._running_symbols
+        return not is_running and self._failure_counts[symbol] >= PERSISTENT_FAILURE_COUNT
+
     def start_task(self, symbol: str, run_job: Callable[[], Awaitable[bool]]) -> asyncio.Task[None]:
         """Start `run_job`. The coin backs off if it raises or returns False for incomplete."""
         self._running_symbols.add(symbol)
         return self._task_group.create_task(self._run_task(symbol, run_job))
 
     def reset_backoff(self) -> None:
-        self.failure_counts.clear()
+        self._failure_counts.clear()
         self._retry_times.clear()
 
     async def _run_task(self, symbol: str, run_job: Callable[[], Awaitable[bool]]) -> None:
@@ -109,10 +113,10 @@ class CoinTasks:
             self._running_symbols.remove(symbol)
 
         if is_complete:
-            del self.failure_counts[symbol]
+            del self._failure_counts[symbol]
             return
-        self.failure_counts[symbol] += 1
-        failure_count = self.failure_counts[symbol]
+        self._failure_counts[symbol] += 1
+        failure_count = self._failure_counts[symbol]
         self._retry_times[symbol] = time.monotonic() + self._backoff.compute_delay(failure_count)
-        if failure_count == REPORTED_ATTEMPT_COUNT:
+        if failure_count == PERSISTENT_FAILURE_COUNT:
             logger.warning("Still waiting for %s of %s", self._job_name, symbol)

@@ -27,7 +27,7 @@ class IngestSettings(EnvironmentSettings):
     feed_history_months: int = Field(default=30, ge=1)
 
     feed_poll_interval_seconds: float = Field(default=1, gt=0)
-    feed_price_interval_seconds: float = Field(default=3, gt=0)
+    feed_price_interval_seconds: float = Field(default=5, gt=0)
     feed_listing_interval_seconds: float = Field(default=900, gt=0)
     feed_sentiment_interval_seconds: float = Field(default=600, gt=0)
     feed_max_retry_delay_seconds: float = Field(default=30, gt=0)
