@@ -209,6 +209,15 @@ def test_market_reports_the_latest_state_and_the_credited_sentiment(session, fet
     assert market["sentiment"] == {"time": reading.time, "fearGreed": 23, "credit": "Test index"}
 
 
+def test_new_market_state_replaces_the_cached_response(session, fetch_json):
+    create_coin(session)
+    fetch_json("/market")
+
+    create_market_state(session, breadth_up_pct=12)
+
+    assert fetch_json("/market")["state"]["breadthUpPct"] == 12
+
+
 def test_market_omits_an_expired_sentiment_reading(session, fetch_json):
     create_coin(session)
     create_sentiment_reading(session, time=DEFAULT_END_TIME - 4 * DAY_MS)

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 
 from wickline.accounts.dependencies import CurrentUser
+from wickline.core.clock import get_wall_time
 from wickline.core.dependencies import DatabaseSession
 from wickline.core.errors import InvalidFieldError
 from wickline.engine.timeframes import Timeframe
@@ -19,7 +20,7 @@ from wickline.market.schemas import (
     ScreenerRow,
 )
 from wickline.market.screener import build_market_overview, build_screener_rows
-from wickline.market.versions import get_coins_version, get_snapshots_version
+from wickline.market.versions import get_coins_version, get_market_version, get_snapshots_version
 from wickline.plans.limits import require_timeframes
 from wickline.schema import Symbol
 
@@ -32,9 +33,14 @@ TimeQuery = Annotated[int | None, Query(ge=0, le=MAX_TIME_MS)]
 router = APIRouter(tags=["market"])
 
 
-@router.get("/market")
-def get_market_overview(session: DatabaseSession, _: CurrentUser) -> MarketOverview:
-    return build_market_overview(session)
+@router.get("/market", response_model=MarketOverview)
+def get_market_overview(request: Request, session: DatabaseSession, _: CurrentUser) -> Response:
+    """The state of the market and the feed. `marketTime` is accurate to a second."""
+    return create_cached_response(
+        request,
+        (int(get_wall_time().timestamp()), get_market_version(session)),
+        lambda: build_market_overview(session),
+    )
 
 
 @router.get("/screener", response_model=list[ScreenerRow])

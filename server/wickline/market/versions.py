@@ -1,4 +1,4 @@
-"""Digests of the coins table, which serve as cache keys.
+"""Digests of the stored market data, which serve as cache keys.
 
 The ingest process commits candles and snapshots together with a change to their coin's row. A
 cache keyed on these digests is therefore never out of date, and needs no invalidation message.
@@ -8,7 +8,7 @@ from sqlalchemy import Select, SQLColumnExpression, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
-from wickline.market.models import Coin
+from wickline.market.models import Coin, FeedState, MarketState, SentimentReading
 
 
 def _select_digest(*columns: SQLColumnExpression[object]) -> Select[str]:
@@ -22,6 +22,16 @@ SELECT_SNAPSHOTS_VERSION = _select_digest(*SNAPSHOT_COLUMNS)
 SELECT_COINS_VERSION = _select_digest(
     *SNAPSHOT_COLUMNS, Coin.rank, Coin.last_price, Coin.change_24h_pct, Coin.backfill_cursor_time
 )
+SELECT_MARKET_VERSION = select(
+    func.concat_ws(
+        ",",
+        SELECT_COINS_VERSION.scalar_subquery(),
+        select(FeedState.clock_offset_ms).scalar_subquery(),
+        select(FeedState.history_ready).scalar_subquery(),
+        select(func.max(MarketState.time)).scalar_subquery(),
+        select(func.max(SentimentReading.time)).scalar_subquery(),
+    )
+)
 
 
 def get_snapshots_version(session: Session) -> str | None:
@@ -32,3 +42,8 @@ def get_snapshots_version(session: Session) -> str | None:
 def get_coins_version(session: Session) -> str | None:
     """Return a value that also changes with any ranked coin's price and backfill progress."""
     return session.scalar(SELECT_COINS_VERSION)
+
+
+def get_market_version(session: Session) -> str | None:
+    """Return a value that also changes with the feed's state, market state and sentiment."""
+    return session.scalar(SELECT_MARKET_VERSION)
