@@ -8,6 +8,7 @@ import { FinderResultScreen } from '@/features/finder/FinderResultScreen';
 import { FinderScreen } from '@/features/finder/FinderScreen';
 import { LiveStrategyScreen } from '@/features/live/LiveStrategyScreen';
 import { DowngradeNotice } from '@/features/paywall/DowngradeNotice';
+import { LiveTradeScreen } from '@/features/live/LiveTradeScreen';
 import { PaywallScreen } from '@/features/paywall/PaywallScreen';
 import { LicencesScreen } from '@/features/settings/LicencesScreen';
 import { StrategyEditorScreen } from '@/features/strategies/StrategyEditorScreen';
@@ -28,6 +29,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="CoinDetail" component={CoinDetailScreen} />
         <Stack.Screen name="StrategyEditor" component={StrategyEditorScreen} />
         <Stack.Screen name="LiveStrategy" component={LiveStrategyScreen} />
+        <Stack.Screen name="LiveTrade" component={LiveTradeScreen} />
         <Stack.Screen name="BacktestResult" component={BacktestResultScreen} />
         <Stack.Screen name="TradeChart" component={TradeChartScreen} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />

@@ -29,6 +29,7 @@ export const signedInLinking: LinkingOptions<RootStackParamList> = {
         parse: { template: () => undefined },
       },
       LiveStrategy: 'live/:strategyId',
+      LiveTrade: { path: 'live/:strategyId/trades/:entryTime', parse: { entryTime: Number } },
       BacktestResult: 'backtests/:runId',
       TradeChart: { path: 'backtests/:runId/trades/:tradeIndex', parse: { tradeIndex: Number } },
       Comparison: 'comparisons/:runId',

@@ -24,6 +24,7 @@ export type RootStackParamList = {
   CoinDetail: { symbol: string; timeframe?: Timeframe };
   StrategyEditor: { strategyId?: string; symbol?: string; template?: StrategyTemplate } | undefined;
   LiveStrategy: { strategyId: string };
+  LiveTrade: { strategyId: string; entryTime: number };
   BacktestResult: { runId: string };
   TradeChart: { runId: string; tradeIndex: number };
   Comparison: { runId: string };

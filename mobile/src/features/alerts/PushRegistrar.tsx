@@ -28,6 +28,7 @@ export function PushRegistrar({ userId }: { userId: string | undefined }) {
   const { refetch } = useQuery({
     queryKey: ['pushRegistration', userId, permission],
     queryFn: permission ? syncRegistration : skipToken,
+    refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : false),
     meta: { persist: false },
   });
