@@ -1,29 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import type { MarketOverview, ScreenerRow } from '../../mobile/src/api/generated/types.gen';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { editResponse } from '../support/responses';
 import { getCoinRows, selectScan } from '../support/screener';
 import { signIn } from '../support/users';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Edits the server's responses, for states that would disturb the market that tests share. */
-async function editResponse<Body>(
-  page: Page,
-  path: string,
-  edit: (body: Body) => Body,
-): Promise<void> {
-  await page.route(API_URL + path, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: edit(await response.json()) });
-  });
-}
-
-async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
-}
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
@@ -35,7 +19,7 @@ test('screener and its sheets', async ({ page, user }) => {
 
   await page.getByRole('button', { name: 'About Breadth' }).click();
   await captureScreen(page, 'screener-explanation');
-  await closeSheet(page);
+  await pressButton(page, 'Close');
 
   await page.getByRole('button', { name: /^Sort/ }).click();
   await captureScreen(page, 'screener-sort');

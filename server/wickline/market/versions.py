@@ -22,7 +22,7 @@ SELECT_SNAPSHOTS_VERSION = _select_digest(*SNAPSHOT_COLUMNS)
 SELECT_COINS_VERSION = _select_digest(
     *SNAPSHOT_COLUMNS, Coin.rank, Coin.last_price, Coin.change_24h_pct, Coin.backfill_cursor_time
 )
-SELECT_MARKET_VERSION = select(
+SELECT_MARKET_VERSION: Select[str] = select(
     func.concat_ws(
         ",",
         SELECT_COINS_VERSION.scalar_subquery(),
