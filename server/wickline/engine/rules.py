@@ -112,10 +112,11 @@ class IndicatorOperand(RuleModel):
 
 def parse_operand(operand: object) -> ValueOperand | IndicatorOperand:
     """Select the union member by key, so that an error is located at `operand.<key>`."""
-    if isinstance(operand, ValueOperand | IndicatorOperand):
+    if isinstance(operand, dict):
+        model = IndicatorOperand if "indicator" in operand else ValueOperand
+        return model.model_validate(operand)
+    if isinstance(operand, IndicatorOperand):
         return operand
-    if isinstance(operand, dict) and "indicator" in operand:
-        return IndicatorOperand.model_validate(operand)
     return ValueOperand.model_validate(operand)
 
 
