@@ -33,7 +33,7 @@ test('finder form', async ({ page, context, user }) => {
   await captureScreen(page, 'finder-no-quota');
 
   await context.setOffline(true);
-  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await expect(page.getByText(/A new search needs a connection/)).toBeVisible();
   await captureScreen(page, 'finder-offline');
 });
 

@@ -10,7 +10,9 @@ import { buildCandidate, buildFinishedJob, buildJob, buildQuota, JOB_ID } from '
 async function renderFinder(options: Parameters<typeof renderScreen>[1] = {}) {
   const view = renderScreen(FinderScreen, options);
   await screen.findByText(/of \d+ left|Unlimited/);
-  await waitFor(() => expect(screen.queryByLabelText('Loading your searches')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Loading your searches')).not.toBeOnTheScreen(),
+  );
   return view;
 }
 
@@ -86,7 +88,7 @@ test('explains a refusal until the search is changed', async () => {
   await screen.findByText(message);
   fireEvent.press(screen.getByRole('radio', { name: '4h' }));
 
-  await waitFor(() => expect(screen.queryByText(message)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(message)).not.toBeOnTheScreen());
 });
 
 test('offers the plans when no search is left', async () => {
@@ -127,6 +129,7 @@ test('lists earlier searches with their outcome, and opens one', async () => {
 
   expect(screen.getByText('Searching 40%')).toBeOnTheScreen();
   expect(screen.getByText('Failed')).toBeOnTheScreen();
+  expect(screen.getByText(/Could be luck/)).toBeOnTheScreen();
   fireEvent.press(screen.getByText('1 accepted'));
 
   expect(view.getCurrentRoute()).toEqual({ name: 'FinderResult', params: { jobId: JOB_ID } });

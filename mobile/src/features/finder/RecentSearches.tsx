@@ -3,9 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { FinderJobListItem } from '@/api/generated/types.gen';
 import { Card, ErrorState, ListCard, ListRow, SkeletonList, Tag, Text } from '@/components';
-import { formatDateTime } from '@/formatting';
 
-import { describeOutcome, summarizeSearch } from './describeSearch';
+import { describeJobDetails, describeOutcome, summarizeSearch } from './describeSearch';
 
 export function RecentSearches({ query }: { query: UseQueryResult<FinderJobListItem[]> }) {
   const navigation = useNavigation();
@@ -30,7 +29,7 @@ export function RecentSearches({ query }: { query: UseQueryResult<FinderJobListI
         <ListRow
           key={job.id}
           title={summarizeSearch(job)}
-          subtitle={formatDateTime(job.createdAt)}
+          subtitle={describeJobDetails(job)}
           value={<Tag {...describeOutcome(job)} />}
           onPress={() => navigation.navigate('FinderResult', { jobId: job.id })}
         />
