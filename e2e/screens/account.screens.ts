@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { API_URL, STAND_INS_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { createEmail, signIn, standIns, TEST_PASSWORD } from '../support/users';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { expireSubscription, setStoreBehavior } from '../support/store';
+import { buildCondition, createLiveStrategy } from '../support/strategies';
+import { createEmail, fillCredentials, signIn, TEST_PASSWORD } from '../support/users';
 
 test('sign in and disclaimer', async ({ page }) => {
   await page.goto('/');
@@ -19,8 +16,7 @@ test('sign in and disclaimer', async ({ page }) => {
   await expect(page.getByText('Enter your email.')).toBeVisible();
   await captureScreen(page, 'sign-up-invalid');
 
-  await page.getByLabel('Email', { exact: true }).fill(createEmail());
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await fillCredentials(page, { email: createEmail(), password: TEST_PASSWORD });
   await pressButton(page, 'Create account');
   await expect(page.getByText('Before you start')).toBeVisible();
   await captureScreen(page, 'disclaimer');
@@ -28,8 +24,7 @@ test('sign in and disclaimer', async ({ page }) => {
 
 test('sign in offline', async ({ page, context }) => {
   await page.goto('/');
-  await page.getByLabel('Email', { exact: true }).fill(createEmail());
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await fillCredentials(page, { email: createEmail(), password: TEST_PASSWORD });
   await context.route(`${API_URL}/**`, (route) => route.abort());
   await pressButton(page, 'Sign in');
   await expect(page.getByText("You're offline")).toBeVisible();
@@ -72,7 +67,7 @@ test('paywall', async ({ page, user }) => {
   await expect(page.getByRole('radio', { name: /^Pro/ })).toBeVisible();
   await captureScreen(page, 'paywall');
 
-  await standIns.post('/control/store/behavior', { userId: user.id, outcome: 'fail' });
+  await setStoreBehavior(user, { outcome: 'fail' });
   await pressButton(page, 'Upgrade to Pro');
   await expect(page.getByText("The store couldn't complete the purchase")).toBeVisible();
   await captureScreen(page, 'paywall-failed');
@@ -94,5 +89,17 @@ test.describe('on Platinum', () => {
     await signIn(page, user, '/plans?reason=liveStrategies');
     await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
     await captureScreen(page, 'paywall-platinum');
+  });
+
+  test('downgrade notice', async ({ page, user }) => {
+    for (const name of ['Dip buyer', 'Band squeeze', 'Momentum fade', 'VWAP reclaim']) {
+      await createLiveStrategy(user, { name });
+    }
+    const entryGroups = [{ conditions: [buildCondition({ timeframe: '30m' })] }];
+    await createLiveStrategy(user, { name: 'W'.repeat(60), entryGroups });
+    await expireSubscription(user);
+    await signIn(page, user);
+    await expect(page.getByRole('dialog', { name: '3 strategies paused' })).toBeVisible();
+    await captureScreen(page, 'downgrade-notice');
   });
 });

@@ -39,9 +39,15 @@ export async function createUser(plan: Plan = 'free'): Promise<TestUser> {
   return { id, ...credentials, api };
 }
 
-export async function submitSignInForm(page: Page, user: TestUser): Promise<void> {
-  await page.getByLabel('Email', { exact: true }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(user.password);
+type Credentials = Pick<TestUser, 'email' | 'password'>;
+
+export async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+}
+
+export async function submitSignInForm(page: Page, credentials: Credentials): Promise<void> {
+  await fillCredentials(page, credentials);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page.getByRole('tab', { name: /Screener/ })).toBeVisible();
 }

@@ -26,15 +26,14 @@ export function useSocketConnection(): void {
 
   useEffect(() => {
     if (!isOnline || !isForeground) return;
-    let hasMissedEvents = false;
     const closeSocket = openSocket(accessToken, {
       onEvent: dispatchServerEvent,
       onReady() {
         useSocketStore.setState({ isConnected: true });
-        if (hasMissedEvents) void queryClient.invalidateQueries();
+        // Events between a fetch and this moment were not delivered, on the first connection too.
+        void queryClient.invalidateQueries();
       },
       onClose(code) {
-        hasMissedEvents = true;
         useSocketStore.setState({ isConnected: false });
         // If the token was revoked, this refetch gets the 401 that ends the session.
         if (code === POLICY_VIOLATION_CLOSE_CODE) {
