@@ -39,6 +39,7 @@ export function Screen({ header, footer, scroll = true, onRefresh, children }: S
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + contentInset }]}

@@ -32,7 +32,7 @@ export function SignInScreen() {
         <SocialSignInButton />
       </View>
       <Text variant="caption" color="textTertiary" align="center">
-        An educational tool. Results are simulated and are not financial advice.
+        An educational tool.{'\n'}Results are simulated and are not financial advice.
       </Text>
     </Screen>
   );

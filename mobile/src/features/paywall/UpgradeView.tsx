@@ -86,19 +86,26 @@ export function UpgradeView({ billing, account, plans, reason }: UpgradeViewProp
     <View style={styles.footer}>
       {result && result !== 'success' && <Banner {...PURCHASE_NOTICES[result]} />}
       {purchase.isPending && <Banner message="Waiting for the store…" />}
+      {selection && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {selection.price} a {selection.period}, until you cancel in the store.
+        </Text>
+      )}
       <Button
         label={selection ? `Upgrade to ${PLAN_NAMES[selection.id]}` : 'Upgrade'}
         isLoading={purchase.isPending}
         disabled={!selection || !isOnline || isRestoring || result === 'unconfirmed'}
         onPress={() => selection && buyPlan(selection.id)}
       />
-      <Button
-        variant="link"
-        label="Restore purchases"
-        isLoading={isRestoring}
-        disabled={!isOnline || purchase.isPending}
-        onPress={restore}
-      />
+      <View style={styles.restore}>
+        <Button
+          variant="link"
+          label="Restore purchases"
+          isLoading={isRestoring}
+          disabled={!isOnline || purchase.isPending}
+          onPress={restore}
+        />
+      </View>
     </View>
   );
 
@@ -120,22 +127,17 @@ export function UpgradeView({ billing, account, plans, reason }: UpgradeViewProp
         />
       )}
       {selection && (
-        <>
-          <View role="radiogroup" aria-label="Plan" style={styles.options}>
-            {upgrades.map((plan) => (
-              <PlanOption
-                key={plan.id}
-                plan={plan}
-                isSelected={plan === selection}
-                disabled={isBusy}
-                onSelect={() => setChosenPlan(plan.id)}
-              />
-            ))}
-          </View>
-          <Text variant="caption" color="textTertiary" align="center">
-            Renews every {selection.period} until you cancel it in the store.
-          </Text>
-        </>
+        <View role="radiogroup" aria-label="Plan" style={styles.options}>
+          {upgrades.map((plan) => (
+            <PlanOption
+              key={plan.id}
+              plan={plan}
+              isSelected={plan === selection}
+              disabled={isBusy}
+              onSelect={() => setChosenPlan(plan.id)}
+            />
+          ))}
+        </View>
       )}
     </PaywallLayout>
   );
@@ -143,5 +145,6 @@ export function UpgradeView({ billing, account, plans, reason }: UpgradeViewProp
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  footer: { flex: 1, gap: spacing.xs, marginBottom: -spacing.sm },
+  footer: { flex: 1, gap: spacing.sm },
+  restore: { marginVertical: -spacing.sm },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { ChartAttribution } from '@/chart/ChartAttribution';
 import { Card, ListCard, ListRow, Screen, SectionLabel, StackHeader } from '@/components';
 
@@ -12,7 +14,7 @@ export function LicencesScreen() {
   return (
     <Screen header={<StackHeader title="Licences" />}>
       <SectionLabel>Charts</SectionLabel>
-      <Card>
+      <Card style={styles.attribution}>
         <ChartAttribution />
       </Card>
       <SectionLabel>Open-source software</SectionLabel>
@@ -24,3 +26,5 @@ export function LicencesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ attribution: { paddingHorizontal: 0, paddingVertical: 0 } });
