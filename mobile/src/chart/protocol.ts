@@ -39,10 +39,9 @@ export interface ChartCandle extends Partial<Record<ChartIndicator, number | nul
 export interface ChartMarker {
   /** The open time of the marked candle. */
   time: number;
+  /** A buy is drawn below its candle, and a sell above it. */
   side: 'buy' | 'sell';
   label: string;
-  /** Without a price, a buy is drawn below its candle and a sell above it. */
-  price?: number;
 }
 
 export interface ChartPriceLine {

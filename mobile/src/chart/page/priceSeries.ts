@@ -4,48 +4,29 @@ import {
   LineStyle,
   type AutoscaleInfo,
   type IPaneApi,
-  type ISeriesApi,
-  type PriceFormatCustom,
   type SeriesMarker,
   type Time,
 } from 'lightweight-charts';
 
-import { formatNumber, formatPrice, getPriceDecimals } from '@/formatting';
 import type { ThemeColors } from '@/theme';
 
 import type { ChartCandle, ChartConfiguration, ChartMarker } from '../protocol';
 import { convertToChartTime } from './localTimeScale';
+import { buildPriceFormat } from './priceAxis';
 
 export type SetCandles = (candles: readonly ChartCandle[]) => void;
 
-const LEGEND_HEIGHT = 40;
 const SCALE_MARGINS = { top: 0.18, bottom: 0.06 };
-
-/** The library's default step of 0.01 would leave the axis of a cheap coin without ticks. */
-function buildPriceFormat(series: ISeriesApi<'Candlestick'>, price: number): PriceFormatCustom {
-  const decimals = getPriceDecimals(price);
-  const isUnderLegend = (tick: number) => (series.priceToCoordinate(tick) ?? 0) < LEGEND_HEIGHT;
-  return {
-    type: 'custom',
-    minMove: 10 ** -decimals,
-    base: 10 ** decimals,
-    formatter: formatPrice,
-    tickmarksFormatter: (ticks) =>
-      ticks.map((tick) => (isUnderLegend(tick) ? '' : formatNumber(tick, decimals))),
-  };
-}
 
 function buildMarker(marker: ChartMarker, colors: ThemeColors): SeriesMarker<Time> {
   const isBuy = marker.side === 'buy';
-  const appearance = {
+  return {
     time: convertToChartTime(marker.time),
     text: marker.label,
     shape: isBuy ? 'arrowUp' : 'arrowDown',
     color: colors.textPrimary,
-  } as const;
-  return marker.price === undefined
-    ? { ...appearance, position: isBuy ? 'belowBar' : 'aboveBar' }
-    : { ...appearance, position: isBuy ? 'atPriceBottom' : 'atPriceTop', price: marker.price };
+    position: isBuy ? 'belowBar' : 'aboveBar',
+  };
 }
 
 export function includeLevels(
@@ -87,9 +68,9 @@ export function addPriceSeries(
   const markerPlugin = createSeriesMarkers(series, [], { zOrder: 'top' });
 
   return (candles) => {
-    series.applyOptions({
-      priceFormat: buildPriceFormat(series, Number(candles.at(-1)?.close ?? 0)),
-    });
+    const lastClose = Number(candles.at(-1)?.close ?? 0);
+    series.applyOptions({ priceFormat: buildPriceFormat(series, lastClose, levels) });
+
     series.setData(
       candles.map((candle) => ({
         time: convertToChartTime(candle.openTime),

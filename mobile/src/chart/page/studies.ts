@@ -68,6 +68,7 @@ export const STUDIES: Record<ChartOverlay | ChartPane, Study> = {
     plots: [{ field: 'rsi', shape: 'line', color: 'selection', legendLabel: 'RSI' }],
     formatValue: formatNumber,
     guides: [30, 70],
+    visibleLevels: [20, 80],
   },
   macd: {
     plots: [

@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CHART_OVERLAYS, CHART_PANES, type ChartOverlay, type ChartPane } from '@/chart';
 import { FilterPill, IconButton, Row, SectionLabel, Sheet, Text } from '@/components';
@@ -63,7 +63,7 @@ function StudyToggles<Name extends ChartOverlay | ChartPane>({
   return (
     <View>
       <SectionLabel>{title}</SectionLabel>
-      <Row wrap style={{ rowGap: 0 }}>
+      <Row wrap style={styles.pills}>
         {names.map((name) => (
           <FilterPill
             key={name}
@@ -76,3 +76,5 @@ function StudyToggles<Name extends ChartOverlay | ChartPane>({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ pills: { rowGap: 0 } });

@@ -1,9 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { StyleSheet } from 'react-native';
 
 import { ApiError } from '@/api';
 import {
-  Button,
   EmptyState,
   ErrorState,
   Row,
@@ -22,12 +20,12 @@ import { getBaseAsset, QUOTE_ASSET } from '@/features/market/symbols';
 import { useAllowedTimeframe } from '@/features/market/timeframes';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
 import type { RootScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
 
 import { ChartOptionsButton } from './ChartOptionsButton';
 import { CoinBanners } from './CoinBanners';
 import { ChartSkeleton, CoinChart } from './CoinChart';
 import { CoinPrice } from './CoinPrice';
+import { StrategyButtons } from './StrategyButtons';
 import { useCandles } from './useCandles';
 
 export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDetail'>) {
@@ -41,7 +39,14 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
   const header = (
     <StackHeader
       title={<PairTitle symbol={symbol} />}
-      trailing={coin && <FavoriteButton symbol={symbol} />}
+      trailing={
+        coin && (
+          <Row gap="xs">
+            <ChartOptionsButton />
+            <FavoriteButton symbol={symbol} />
+          </Row>
+        )
+      }
     />
   );
   if (!coin) {
@@ -52,21 +57,7 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
     );
   }
 
-  const footer = coin.active && (
-    <>
-      <Button
-        grow
-        variant="secondary"
-        label="Find strategy"
-        onPress={() => navigation.navigate('Finder', { symbol, timeframe })}
-      />
-      <Button
-        grow
-        label="Build strategy on this coin"
-        onPress={() => navigation.navigate('StrategyEditor', { symbol })}
-      />
-    </>
-  );
+  const footer = coin.active && <StrategyButtons symbol={symbol} timeframe={timeframe} />;
   return (
     <Screen header={header} footer={footer} onRefresh={refetchAll}>
       <Row wrap justify="space-between">
@@ -83,16 +74,13 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
         updatedAt={coinQuery.dataUpdatedAt}
         isOutdated={coinQuery.isStale}
       />
-      <Row style={styles.toolbar}>
-        <Row wrap gap="xs" style={styles.status}>
-          {coin.active ? (
-            <FeedStatusPill timeframe={timeframe} lastCloseTime={coin.lastCloseTime} />
-          ) : (
-            <StatusPill tone="warning" label="DELISTED" />
-          )}
-          <SampleDataTag />
-        </Row>
-        <ChartOptionsButton />
+      <Row wrap gap="xs">
+        {coin.active ? (
+          <FeedStatusPill timeframe={timeframe} lastCloseTime={coin.lastCloseTime} />
+        ) : (
+          <StatusPill tone="warning" label="DELISTED" />
+        )}
+        <SampleDataTag />
       </Row>
       <CoinChart label={`${coin.base} ${timeframe} chart`} query={candlesQuery} />
     </Screen>
@@ -136,8 +124,3 @@ function MissingCoin({ error, onRetry, onLeave }: MissingCoinProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { marginVertical: -spacing.sm },
-  status: { flex: 1 },
-});

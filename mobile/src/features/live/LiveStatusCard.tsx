@@ -5,7 +5,7 @@ import { Banner, ListCard, ListRow } from '@/components';
 import { AlertChannelWarning } from '@/features/alerts/AlertChannelWarning';
 import { formatPair, getBaseAsset } from '@/features/market/symbols';
 import { DIRECTION_NAMES } from '@/features/rules';
-import { describePauseReason, PLAN_RESTRICTION_MESSAGE } from '@/features/strategies/status';
+import { describePauseReason } from '@/features/strategies/status';
 
 import { describeSchedule } from './liveText';
 
@@ -15,7 +15,8 @@ interface LiveStatusProps {
 }
 
 function describeInterruption({ strategy, view }: LiveStatusProps): string | null {
-  if (!strategy.isAllowedOnPlan) return PLAN_RESTRICTION_MESSAGE;
+  if (!strategy.isAllowedOnPlan)
+    return 'It uses 30m, which needs Platinum. Edit it to use it again.';
   if (view?.state === 'stale') {
     return `${getBaseAsset(strategy.symbol)}'s candles have stopped arriving. No alerts are sent until they resume.`;
   }
