@@ -13,7 +13,11 @@ const VIEWPORTS = [
 const LAYOUT_DELAY_MS = 400;
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).options({ iframes: false }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ iframes: false })
+    // react-native-web takes the role from a dialog that another covers, and leaves its aria-modal.
+    .exclude('[aria-modal]:not([role])')
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));

@@ -63,7 +63,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.target, grow && styles.grow, disabled && styles.disabled]}
     >
-      <View style={isLink ? null : [styles[size], styles[variant]]}>
+      <View style={isLink ? null : [styles[size], styles[variant], grow && styles.grown]}>
         <View style={[styles.content, isLoading && styles.hidden]}>
           {icon && <Icon icon={icon} size={isSmall ? 16 : 18} color={color} />}
           <Text variant={isSmall ? 'bodyStrong' : 'subheading'} color={color} align="center">
@@ -86,6 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   grow: { flexGrow: 1 },
+  // The free width pads a grown button, so two long labels still share a row on a small phone.
+  grown: { paddingHorizontal: spacing.xs },
   disabled: { opacity: DISABLED_OPACITY },
   regular: {
     minHeight: 48,

@@ -15,15 +15,16 @@ interface MetricTileProps extends PropsWithChildren {
   explanation?: ReactNode;
 }
 
-// Below this window width, three tiles in a row leave room for nine small digits only.
-const NARROW_WINDOW_WIDTH = 375;
+// Below this window width, three tiles in a row have no room for capitals and large digits.
+const NARROW_WINDOW_WIDTH = 385;
 
 export function MetricTile({ label, value, color, explanation, children }: MetricTileProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   return (
     <Card aria-label={label} style={[styles.tile, isNarrow && styles.narrowTile]}>
       <Row gap="xs" justify="space-between">
-        <Text variant="label" style={styles.label}>
+        <Text variant="label" style={isNarrow ? styles.narrowLabel : styles.label}>
           {label}
         </Text>
         {explanation && <ExplanationButton title={label}>{explanation}</ExplanationButton>}
@@ -47,4 +48,5 @@ const styles = StyleSheet.create({
   },
   narrowTile: { paddingHorizontal: spacing.sm },
   label: { letterSpacing: 0.2 },
+  narrowLabel: { letterSpacing: 0, textTransform: 'none' },
 });

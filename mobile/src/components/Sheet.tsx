@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,9 @@ export interface SheetProps extends PropsWithChildren {
 
 const ANIMATION = { duration: SHEET_ANIMATION_MS };
 const TALL_SNAP_POINTS = ['90%'];
+// A browser scrolls the sheet's clipping container to reveal a focused control during the opening
+// animation, which displaces the sheet for good. A detached sheet has no clipping container.
+const WEB_PROPS = Platform.select({ web: { detached: true, enableOverDrag: false } });
 
 /** The Modal supplies Android back, Escape and focus containment, and keeps the React context. */
 export function Sheet({ isOpen, ...props }: SheetProps) {
@@ -88,6 +91,7 @@ function SheetPanel({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}
       onClose={onClose}
+      {...WEB_PROPS}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
       {scroll ? (

@@ -6,6 +6,7 @@ import {
   buildBilling,
   buildErrorBody,
   LIMITS_BY_PLAN,
+  pressButton,
   renderScreen,
   setOnline,
 } from '@/testing';
@@ -21,10 +22,6 @@ function renderPaywall({ reason, plan = 'free', billing = buildBilling() } = {})
     account: { plan },
     services: { billing },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {

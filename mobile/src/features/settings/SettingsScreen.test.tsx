@@ -2,15 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getUserStorageKey, useSessionStore } from '@/session';
-import { apiMock, buildAccount, renderScreen, setOnline, USER_ID } from '@/testing';
+import { apiMock, buildAccount, pressButton, renderScreen, setOnline, USER_ID } from '@/testing';
 import { useAppearanceStore } from '@/theme';
 
 import { SettingsScreen } from './SettingsScreen';
-
-async function pressButton(name) {
-  // A dialog's button comes after the button that opened it.
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 test('Upgrade opens the Paywall', async () => {
   const { getCurrentRoute } = renderScreen(SettingsScreen);
