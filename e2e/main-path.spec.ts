@@ -1,34 +1,30 @@
 import type { AlertChannels, AlertPage } from '../mobile/src/api/generated/types.gen';
 import { API_URL } from './support/addresses';
+import { listPushes, prepareDevice } from './support/alerts';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { HttpClient } from './support/httpClient';
 import { getCoinRows } from './support/screener';
 import { fillConditionSheet } from './support/strategies';
 import { createEmail, openTab, standIns, TEST_PASSWORD } from './support/users';
 
-interface GatewayPush {
-  title: string;
-  message: string;
-}
-
 test('a new user screens, backtests, goes live and gets one push and one alert', async ({
   page,
 }) => {
-  const readStorage = (key: string) =>
-    page.evaluate((storageKey) => localStorage.getItem(storageKey) ?? '', key);
-  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const pushToken = await prepareDevice(page);
 
   await test.step('sign up and accept the disclaimer', async () => {
     await page.goto('/');
     await page.getByRole('radio', { name: 'Create account' }).click();
     await page.getByLabel('Email', { exact: true }).fill(createEmail());
     await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-    await clickButton('Create account');
+    await pressButton(page, 'Create account');
     const screenerResponse = page.waitForResponse(`${API_URL}/screener`);
-    await clickButton('I understand');
+    await pressButton(page, 'I understand');
     expect(await (await screenerResponse).json()).toHaveLength(100);
   });
-  const api = new HttpClient(API_URL, await readStorage('wickline.accessToken'));
+  const accessToken = await page.evaluate(() => localStorage.getItem('wickline.accessToken'));
+  const api = new HttpClient(API_URL, accessToken ?? undefined);
 
   await test.step('build a strategy on a coin from the Screener', async () => {
     await getCoinRows(page, 'ETH').click();
@@ -44,13 +40,13 @@ test('a new user screens, backtests, goes live and gets one push and one alert',
   });
 
   await test.step('backtest it', async () => {
-    await clickButton('Backtest');
+    await pressButton(page, 'Backtest');
     await expect(page.getByText('Total return')).toBeVisible();
     await expect(page.getByText(/95% confidence range/)).toBeVisible();
   });
 
   await test.step('go live', async () => {
-    await clickButton('Go live');
+    await pressButton(page, 'Go live');
     await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
     await expect
       .poll(async () => (await api.get<AlertChannels>('/me/alert-channels')).push.deviceCount)
@@ -60,9 +56,8 @@ test('a new user screens, backtests, goes live and gets one push and one alert',
   await test.step('close a 1h candle and receive one push', async () => {
     // Any two 30m closes include exactly one 1h close.
     await standIns.post('/control/market/close', { count: 2 });
-    const inboxPath = `/control/push/inbox?token=${await readStorage('wickline.dev.pushToken')}`;
     await expect
-      .poll(() => standIns.get<GatewayPush[]>(inboxPath))
+      .poll(() => listPushes(pushToken))
       .toMatchObject([
         { title: 'ETH long entry', message: expect.stringMatching(/^First strategy: price \d/) },
       ]);

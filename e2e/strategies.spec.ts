@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   createLiveStrategy,
@@ -48,7 +49,7 @@ test('a third live strategy on Free is refused with an upgrade prompt', async ({
   await expect(page.getByText('2/2 live')).toBeVisible();
 
   await getCard(page, 'Third').click();
-  await getButton(page, 'Go live').click();
+  await pressButton(page, 'Go live');
 
   await expect(page.getByText(/limit reached/)).toBeVisible();
   await expect(page).toHaveURL(/plans\?reason=liveStrategies/);
@@ -57,11 +58,11 @@ test('a third live strategy on Free is refused with an upgrade prompt', async ({
 
 test('a multi-timeframe strategy is built, read back and saved', async ({ page, user }) => {
   await openStrategies(page, user);
-  await getButton(page, 'Create a strategy').click();
+  await pressButton(page, 'Create a strategy');
   const entry = page.getByRole('group', { name: 'Entry conditions' });
 
   await getTextbox(page, 'Name').fill('Two timeframes');
-  await getButton(page, 'Coin: BTC').click();
+  await pressButton(page, 'Coin: BTC');
   await page.getByRole('radio', { name: 'SOL/USDT' }).click();
   await page.getByRole('radio', { name: 'Short' }).click();
   await entry.getByRole('button', { name: 'Add condition' }).click();
@@ -80,7 +81,7 @@ test('a multi-timeframe strategy is built, read back and saved', async ({ page, 
   await getTextbox(page, 'Stop-loss').fill('2,5');
   await getTextbox(page, 'Time limit').fill('48');
   await expect(page.getByText('48 bars = 2 days')).toBeVisible();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Edit strategy' })).toBeVisible();
   await page.reload();
 
@@ -100,17 +101,17 @@ test('a backtest result appears on the card, and is outdated by an edit', async 
 }) => {
   await openStrategies(page, user);
   await page.getByRole('button', { name: /^Trend crossover/ }).click();
-  await getButton(page, 'Backtest').click();
+  await pressButton(page, 'Backtest');
   await expect(page.getByText('Total return')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   const card = getCard(page, 'Trend crossover');
   await expect(card).toContainText(/Backtested .*\d%backtest/);
 
   await card.click();
   await page.getByRole('radio', { name: 'Short' }).click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Save and leave').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Save and leave');
 
   await expect(card).toContainText('outdated');
 });
@@ -121,11 +122,11 @@ test('leaving unsaved changes asks first', async ({ page, user }) => {
   await getCard(page, 'Dip buyer').click();
   await getTextbox(page, 'Name').fill('Changed');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
   await expect(getTextbox(page, 'Name')).toHaveValue('Changed');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard changes').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard changes');
 
   await expect(getCard(page, 'Dip buyer')).toBeVisible();
   await expect(page.getByText(/unsaved changes/)).toBeHidden();
@@ -135,12 +136,12 @@ test('changing the rules of a live strategy pauses it first', async ({ page, use
   await createLiveStrategy(user);
   await openStrategies(page, user);
   await expect(getCard(page, 'Dip buyer')).toContainText(/Waiting · \d of 1 condition met/);
-  await getButton(page, 'Actions for Dip buyer').click();
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Actions for Dip buyer');
+  await pressButton(page, 'Edit');
 
   await page.getByRole('radio', { name: 'Short' }).click();
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Pause and save').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Pause and save');
 
   await expect
     .poll(() => listStrategies(user))
@@ -151,13 +152,13 @@ test('a strategy is duplicated and the copy deleted', async ({ page, user }) => 
   await createStrategy(user);
   await openStrategies(page, user);
 
-  await getButton(page, 'Actions for Dip buyer').click();
-  await getButton(page, 'Duplicate').click();
+  await pressButton(page, 'Actions for Dip buyer');
+  await pressButton(page, 'Duplicate');
   await expect(getTextbox(page, 'Name')).toHaveValue('Dip buyer copy');
   await getTextbox(page, 'Name').fill('Unsaved name');
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete').click();
-  await getButton(page, 'Delete strategy').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete strategy');
 
   await expect(getCard(page, 'Dip buyer')).toBeVisible();
   await expect(page.getByText(/Dip buyer copy|Unsaved name/)).toBeHidden();
@@ -186,7 +187,7 @@ test('a draft saved while the server is down survives a restart and syncs once',
   await page.route(`${API_URL}/**`, (route) => route.abort());
 
   await page.getByRole('button', { name: /^Volume breakout/ }).click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Edit strategy' })).toBeVisible();
   await page.goto('/strategies');
   await expect(getCard(page, 'Volume breakout')).toContainText('waiting to sync');
@@ -204,11 +205,11 @@ test('a save whose response is lost creates no duplicate', async ({ page, user }
     await route.abort();
   });
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, 'Backtest')).toBeDisabled();
   await getTextbox(page, 'Name').fill('Renamed offline');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Save and leave').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Save and leave');
   await expect(getCard(page, 'Renamed offline')).toContainText('waiting to sync');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
@@ -223,7 +224,7 @@ test('a save that meets an expired session syncs after signing in', async ({ pag
     return route.continue(route.request().method() === 'POST' ? { headers } : {});
   });
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await page.unrouteAll();
   await submitSignInForm(page, user);
@@ -237,17 +238,17 @@ test('an offline edit over a newer version asks which to keep', async ({ page, c
   await context.setOffline(true);
   await getCard(page, 'Dip buyer').click();
   await getTextbox(page, 'Name').fill('From the phone');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Save and leave').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Save and leave');
   await user.api.put(`/strategies/${strategy.id}`, { ...strategy, name: 'From the web' });
 
   await context.setOffline(false);
   await expect(getCard(page, 'From the phone')).toContainText('changed on another device');
   await getCard(page, 'From the phone').click();
-  await getButton(page, 'Resolve').click();
+  await pressButton(page, 'Resolve');
   await expect(page.getByRole('dialog')).toContainText('From the web');
   expect(await listNames(user)).toEqual(['From the web']);
-  await getButton(page, 'Keep mine').click();
+  await pressButton(page, 'Keep mine');
 
   await expect.poll(() => listNames(user)).toEqual(['From the phone']);
 });

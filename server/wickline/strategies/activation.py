@@ -25,10 +25,6 @@ from wickline.strategies.service import (
 IS_LIVE = Strategy.status == StrategyStatus.LIVE
 
 
-def list_live_symbols(session: Session) -> set[str]:
-    return set(session.scalars(select(Strategy.symbol).where(IS_LIVE).distinct()))
-
-
 def activate_strategy(session: Session, user: User, strategy_id: UUID) -> Strategy:
     """Set the strategy live, flat, from the next close. A live strategy keeps its position."""
     lock_user(session, user)

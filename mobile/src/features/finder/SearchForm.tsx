@@ -1,26 +1,19 @@
 import { useState } from 'react';
 
 import { useIsOnline } from '@/api';
-import { zDirection } from '@/api/generated/zod.gen';
 import { Banner, Button, Card, Field, SegmentedControl, SelectField } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
 import { useCoins } from '@/features/market/queries';
 import { formatPair } from '@/features/market/symbols';
 import { DEFAULT_TIMEFRAME, useAllowedTimeframe } from '@/features/market/timeframes';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
-import { DIRECTION_NAMES } from '@/features/rules';
+import { DEFAULT_SYMBOL, DIRECTION_OPTIONS } from '@/features/rules';
 import { formatPercent } from '@/formatting';
 import { spacing } from '@/theme';
 
 import type { Search } from './describeSearch';
 import { QuotaNotice } from './QuotaNotice';
 import { useStartSearch } from './useStartSearch';
-
-const DEFAULT_SYMBOL = 'BTCUSDT';
-const DIRECTION_OPTIONS = zDirection.options.map((value) => ({
-  value,
-  label: DIRECTION_NAMES[value],
-}));
 
 export function SearchForm({ initialSearch }: { initialSearch?: Partial<Search> }) {
   const [search, setSearch] = useState<Search>({

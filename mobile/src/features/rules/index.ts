@@ -1,5 +1,6 @@
 export * from './ConditionRow';
 export * from './conditions';
+export * from './defaults';
 export * from './exits';
 export * from './filters';
 export * from './indicators';

@@ -1,4 +1,5 @@
 import type { Direction } from '@/api/generated/types.gen';
+import { zDirection } from '@/api/generated/zod.gen';
 import { getBaseAsset } from '@/features/market/symbols';
 
 import { buildGroupsClause, getRulesTimeframe, type Rules } from './conditions';
@@ -6,6 +7,10 @@ import { listExitClauses } from './exits';
 import { buildFilterClause, listActiveFilters } from './filters';
 
 export const DIRECTION_NAMES: Record<Direction, string> = { long: 'Long', short: 'Short' };
+export const DIRECTION_OPTIONS = zDirection.options.map((value) => ({
+  value,
+  label: DIRECTION_NAMES[value],
+}));
 
 function joinClauses(clauses: string[], conjunction: 'and' | 'or'): string {
   if (clauses.length < 2) return clauses.join('');

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { LiveSummary } from '@/api/generated/types.gen';
 import { apiMock, buildErrorBody, buildPush, renderScreen, setOnline } from '@/testing';
@@ -6,7 +6,13 @@ import { apiMock, buildErrorBody, buildPush, renderScreen, setOnline } from '@/t
 import { createFormSchema, createFormValues } from './editor/formValues';
 import { EXAMPLES } from './list/examples';
 import { StrategiesScreen } from './StrategiesScreen';
-import { buildLastBacktest, buildStrategy, mockStrategiesApi, STRATEGY_ID } from './testing';
+import {
+  buildLastBacktest,
+  buildStrategy,
+  mockStrategiesApi,
+  pressButton,
+  STRATEGY_ID,
+} from './testing';
 
 const OPEN_POSITION = {
   phase: 'open',
@@ -33,10 +39,6 @@ function mockLiveSummary(overrides: Partial<LiveSummary>) {
     ...overrides,
   };
   apiMock.onGet('/live-summaries').reply(200, [summary]);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectAction(name: string) {

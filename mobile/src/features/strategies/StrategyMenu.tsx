@@ -10,10 +10,9 @@ import { createId, getErrorMessage, useIsOnline } from '@/api';
 import { ConfirmDialog, ListRow, Sheet, showToast } from '@/components';
 
 import { fitName } from './content';
-import { useDeleteStrategy, useSaveStrategy } from './mutations';
+import { showRequestError, useDeleteStrategy, useSaveStrategy } from './mutations';
 import type { SavedStrategy } from './savedStrategies';
 import { POSITION_WARNING } from './status';
-import { showRequestError } from './useLiveToggle';
 
 interface StrategyMenuProps extends PropsWithChildren {
   strategy: SavedStrategy;

@@ -1,7 +1,9 @@
 import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { sendRequest } from '@/api';
+import { getErrorMessage, isLimitError, requestData, sendRequest } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
+import { zStrategyResponse } from '@/api/generated/zod.gen';
+import { showToast } from '@/components';
 
 import {
   DRAFT_MUTATION_SCOPE,
@@ -13,6 +15,24 @@ import {
 } from './drafts/drafts';
 import { useUnsavedEdits } from './editor/unsavedEdits';
 import { cacheStrategy, evictStrategy, STRATEGIES_QUERY_KEY, strategiesQuery } from './queries';
+
+export function showRequestError(error: unknown): void {
+  // A plan limit opens the Paywall, which explains it.
+  if (!isLimitError(error)) showToast(getErrorMessage(error), 'negative');
+}
+
+export function useStatusMutation(action: 'live' | 'pause') {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (strategyId: string) =>
+      requestData(zStrategyResponse, {
+        method: 'POST',
+        url: `/strategies/${strategyId}/${action}`,
+      }),
+    onSuccess: (strategy) => cacheStrategy(queryClient, strategy),
+    onError: showRequestError,
+  });
+}
 
 async function uploadIfReachable(draft: Draft): Promise<StrategyResponse | null> {
   if (!onlineManager.isOnline()) return null;

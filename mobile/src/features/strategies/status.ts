@@ -1,8 +1,16 @@
 import type { PauseReason, StrategyResponse } from '@/api/generated/types.gen';
 import { getBaseAsset } from '@/features/market/symbols';
 
+import type { Draft } from './drafts/drafts';
+
 export const POSITION_WARNING =
   'Its open position ends without a result, and you get no exit alert for it.';
+
+export function describeDraft({ rejection }: Draft): string {
+  return rejection
+    ? `Not synced. ${rejection.message}`
+    : 'Saved on this device, and waiting to sync.';
+}
 
 /** Returns why the server paused `strategy`, or null if it is not paused or the user paused it. */
 export function describePauseReason(

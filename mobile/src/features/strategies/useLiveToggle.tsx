@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
-import { getErrorMessage, isLimitError, requestData } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
-import { zStrategyResponse } from '@/api/generated/zod.gen';
 import { ConfirmDialog, playHaptic, showToast } from '@/components';
 import { useRequestPushPermission } from '@/features/alerts/usePushPermission';
 
-import { cacheStrategy } from './queries';
+import { useStatusMutation } from './mutations';
 import { POSITION_WARNING } from './status';
 
 type ToggleTarget = Pick<StrategyResponse, 'id' | 'name' | 'inPosition'>;
@@ -20,24 +17,6 @@ interface LiveToggle {
   isPending: boolean;
   /** The confirmation that `pause` opens for a strategy in position. The caller renders it. */
   dialog: ReactNode;
-}
-
-export function showRequestError(error: unknown): void {
-  // A plan limit opens the Paywall, which explains it.
-  if (!isLimitError(error)) showToast(getErrorMessage(error), 'negative');
-}
-
-export function useStatusMutation(action: 'live' | 'pause') {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (strategyId: string) =>
-      requestData(zStrategyResponse, {
-        method: 'POST',
-        url: `/strategies/${strategyId}/${action}`,
-      }),
-    onSuccess: (strategy) => cacheStrategy(queryClient, strategy),
-    onError: showRequestError,
-  });
 }
 
 export function useLiveToggle(): LiveToggle {

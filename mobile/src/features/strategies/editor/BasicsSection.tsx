@@ -1,18 +1,12 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { zDirection } from '@/api/generated/zod.gen';
 import { Row, SegmentedControl, SelectField, TextField } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
 import { getBaseAsset } from '@/features/market/symbols';
-import { DIRECTION_NAMES } from '@/features/rules';
+import { DIRECTION_OPTIONS } from '@/features/rules';
 
 import { getVisibleError, type EditorState } from './useStrategyForm';
-
-const DIRECTION_OPTIONS = zDirection.options.map((value) => ({
-  value,
-  label: DIRECTION_NAMES[value],
-}));
 
 export function BasicsSection({ editor: { form, values } }: { editor: EditorState }) {
   const [isPickingCoin, setIsPickingCoin] = useState(false);

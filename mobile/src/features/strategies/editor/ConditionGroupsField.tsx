@@ -5,7 +5,7 @@ import { Fragment, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Condition, ConditionGroup } from '@/api/generated/types.gen';
-import { Button, Divider, Field, IconButton, Row, Text } from '@/components';
+import { Button, Divider, Field, IconButton, Text } from '@/components';
 import { useAllowedTimeframes } from '@/features/market/timeframes';
 import { ConditionRow, describeCondition } from '@/features/rules';
 import { spacing } from '@/theme';
@@ -76,7 +76,7 @@ export function ConditionGroupsField(props: ConditionGroupsFieldProps) {
         {conditions.map((condition, conditionIndex) =>
           renderCondition(condition, { groupIndex, conditionIndex }),
         )}
-        <Row wrap justify="space-between" style={styles.actions}>
+        <View style={styles.actions}>
           {conditions.length < MAX_CONDITIONS_PER_GROUP && (
             <Button
               label="Add condition"
@@ -93,7 +93,7 @@ export function ConditionGroupsField(props: ConditionGroupsFieldProps) {
               onPress={() => openSheet(groups.length, 0)}
             />
           )}
-        </Row>
+        </View>
       </View>
     );
   }
@@ -123,5 +123,11 @@ export function ConditionGroupsField(props: ConditionGroupsFieldProps) {
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
   conjunction: { marginLeft: spacing.md },
-  actions: { rowGap: 0, marginBottom: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginBottom: -spacing.sm,
+  },
 });

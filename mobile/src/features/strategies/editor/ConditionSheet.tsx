@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useForm, useStore } from '@tanstack/react-form';
 import Diff from 'lucide-react-native/icons/diff';
+import { StyleSheet, View } from 'react-native';
 
 import type { Condition, Indicator } from '@/api/generated/types.gen';
 import { zComparator } from '@/api/generated/zod.gen';
@@ -9,6 +10,7 @@ import {
   Field,
   FilterPills,
   IconButton,
+  Row,
   SegmentedControl,
   Sheet,
   Text,
@@ -58,6 +60,7 @@ export function ConditionSheet({ symbol, condition, onDone, onClose }: Condition
     validators: { onChange: zConditionValues },
     onSubmit: ({ value }) => onDone(toCondition(value)),
   });
+  // Subscribes to the whole state, because `getVisibleError` reads more than the values.
   const { values } = useStore(form.store, (state) => state);
   const { indicator, timeframe, operandKind } = values;
   const snapshot = useCoin(symbol).data?.snapshots.find((item) => item.timeframe === timeframe);
@@ -102,53 +105,58 @@ export function ConditionSheet({ symbol, condition, onDone, onClose }: Condition
         />
       </Field>
       <Field label="Compare with">
-        {comparableIndicators.length > 0 && (
-          <SegmentedControl
-            label="Compare with"
-            options={OPERAND_KIND_OPTIONS}
-            value={operandKind}
-            onChange={(value) => form.setFieldValue('operandKind', value)}
-          />
-        )}
-        <form.Field name="valueText">
-          {(field) =>
-            operandKind === 'indicator' ? (
-              <IndicatorSelect
-                label="Second indicator"
-                isLabelHidden
-                indicators={comparableIndicators}
-                value={values.operandIndicator}
-                snapshot={snapshot}
-                onChange={(value) => form.setFieldValue('operandIndicator', value)}
-              />
-            ) : (
-              <TextField
-                label="Value"
-                isLabelHidden
-                isNumeric
-                selectTextOnFocus
-                placeholder="Number"
-                enterKeyHint="done"
-                value={field.state.value}
-                error={getVisibleError(field)}
-                hint={getValueWarning(indicator, field.state.value)}
-                onChangeText={field.handleChange}
-                onSubmitEditing={() => form.handleSubmit()}
-                trailing={
-                  // The iOS decimal keypad has no minus key.
-                  canBeNegative && (
-                    <IconButton
-                      icon={Diff}
-                      label="Switch between plus and minus"
-                      variant="plain"
-                      onPress={() => field.handleChange(toggleSign)}
-                    />
-                  )
-                }
-              />
-            )
-          }
-        </form.Field>
+        <Row wrap align="flex-start">
+          {comparableIndicators.length > 0 && (
+            <SegmentedControl
+              label="Compare with"
+              compact
+              options={OPERAND_KIND_OPTIONS}
+              value={operandKind}
+              onChange={(value) => form.setFieldValue('operandKind', value)}
+            />
+          )}
+          <View style={operandKind === 'value' ? styles.value : styles.indicator}>
+            <form.Field name="valueText">
+              {(field) =>
+                operandKind === 'indicator' ? (
+                  <IndicatorSelect
+                    label="Second indicator"
+                    isLabelHidden
+                    indicators={comparableIndicators}
+                    value={values.operandIndicator}
+                    snapshot={snapshot}
+                    onChange={(value) => form.setFieldValue('operandIndicator', value)}
+                  />
+                ) : (
+                  <TextField
+                    label="Value"
+                    isLabelHidden
+                    isNumeric
+                    selectTextOnFocus
+                    placeholder="Number"
+                    enterKeyHint="done"
+                    value={field.state.value}
+                    error={getVisibleError(field)}
+                    hint={getValueWarning(indicator, field.state.value)}
+                    onChangeText={field.handleChange}
+                    onSubmitEditing={() => form.handleSubmit()}
+                    trailing={
+                      // The iOS decimal keypad has no minus key.
+                      canBeNegative && (
+                        <IconButton
+                          icon={Diff}
+                          label="Switch between plus and minus"
+                          variant="plain"
+                          onPress={() => field.handleChange(toggleSign)}
+                        />
+                      )
+                    }
+                  />
+                )
+              }
+            </form.Field>
+          </View>
+        </Row>
       </Field>
       <Text variant="caption" color="textTertiary">
         {INDICATORS[indicator].lesson}
@@ -156,3 +164,8 @@ export function ConditionSheet({ symbol, condition, onDone, onClose }: Condition
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { flexGrow: 1, flexBasis: 160 },
+  indicator: { flexGrow: 1, flexBasis: 240 },
+});

@@ -4,7 +4,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { Banner } from '@/components';
 
 import type { SavedStrategy } from '../savedStrategies';
-import { describePauseReason } from '../status';
+import { describeDraft, describePauseReason } from '../status';
 
 interface EditorNoticesProps {
   saved: SavedStrategy;
@@ -18,13 +18,11 @@ export function EditorNotices({ saved: { draft, remote }, onRetrySave }: EditorN
       {draft?.rejection && (
         <Banner
           tone="warning"
-          message={`Not synced. ${draft.rejection.message}`}
+          message={describeDraft(draft)}
           action={{ label: 'Resolve', onPress: onRetrySave }}
         />
       )}
-      {draft && !draft.rejection && (
-        <Banner icon={CloudOff} message="Saved on this device, and waiting to sync." />
-      )}
+      {draft && !draft.rejection && <Banner icon={CloudOff} message={describeDraft(draft)} />}
       {remote?.status === 'live' && (
         <Banner
           icon={Radio}

@@ -70,7 +70,7 @@ export function ExitsSection({ editor }: { editor: EditorState }) {
         </Text>
         <ExplanationButton title="Exits">{EXITS_EXPLANATION}</ExplanationButton>
       </Row>
-      <Row wrap align="flex-start" style={styles.limits}>
+      <View style={styles.limits}>
         {EXIT_LIMIT_NAMES.map((name) => (
           <View key={name} style={styles.limit}>
             <form.Field name={name}>
@@ -96,7 +96,7 @@ export function ExitsSection({ editor }: { editor: EditorState }) {
             </form.Field>
           </View>
         ))}
-      </Row>
+      </View>
       <SectionLabel>{EXIT_REASON_NAMES.signal}</SectionLabel>
       <form.Field name="exitGroups">
         {(field) => (
@@ -115,7 +115,13 @@ export function ExitsSection({ editor }: { editor: EditorState }) {
 }
 
 const styles = StyleSheet.create({
-  limits: { rowGap: spacing.md, marginVertical: spacing.xs },
+  limits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.lg,
+    marginVertical: spacing.xs,
+  },
   limit: { flexGrow: 1, flexBasis: '45%' },
   unit: { alignSelf: 'flex-end', marginRight: spacing.md },
 });

@@ -4,11 +4,10 @@ import { zIndicator } from '@/api/generated/zod.gen';
 import { buildCoin } from '@/features/market/testing';
 import { apiMock } from '@/testing';
 
-import { buildCondition, mockStrategiesApi } from '../testing';
+import { buildCondition, mockStrategiesApi, pressButton } from '../testing';
 import {
   confirmCondition,
   openStrategy,
-  pressButton,
   pressEntryButton,
   renderEditor,
   saveStrategy,

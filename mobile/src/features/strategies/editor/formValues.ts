@@ -3,19 +3,12 @@ import { z } from 'zod';
 import type { ConditionGroup, Timeframe } from '@/api/generated/types.gen';
 import { zConditionGroup, zDirection, zExits, zMarketFilters } from '@/api/generated/zod.gen';
 import { getBaseAsset } from '@/features/market/symbols';
-import { listTimeframes, NO_FILTERS, type Rules } from '@/features/rules';
+import { DEFAULT_RULES, DEFAULT_SYMBOL, listTimeframes } from '@/features/rules';
 import { parseDecimal } from '@/formatting';
 import type { StrategyTemplate } from '@/navigation/routes';
 
 import { fitName, MAX_NAME_LENGTH, type StrategyContent } from '../content';
 
-const DEFAULT_SYMBOL = 'BTCUSDT';
-const DEFAULT_RULES: Rules = {
-  direction: 'long',
-  entryGroups: [],
-  filters: NO_FILTERS,
-  exits: { conditions: [], takeProfitPct: 4, stopLossPct: 2 },
-};
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f]/;
 
 export const EXIT_LIMIT_NAMES = ['takeProfitPct', 'stopLossPct', 'trailingPct', 'maxBars'] as const;

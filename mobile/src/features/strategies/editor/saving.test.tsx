@@ -5,15 +5,14 @@ import { apiMock, buildErrorBody, renderScreen, setOnline } from '@/testing';
 
 import { StrategiesScreen } from '../StrategiesScreen';
 import { StrategyEditorScreen } from '../StrategyEditorScreen';
-import { buildStrategy, countStoredDrafts, mockStrategiesApi, STRATEGY_ID } from '../testing';
 import {
-  openStrategy,
+  buildStrategy,
+  countStoredDrafts,
+  mockStrategiesApi,
   pressButton,
-  renderEditor,
-  saveStrategy,
-  selectRadio,
-  typeText,
-} from './testing';
+  STRATEGY_ID,
+} from '../testing';
+import { openStrategy, renderEditor, saveStrategy, selectRadio, typeText } from './testing';
 
 function refuseNextSave(status: number, code: string, message = 'Refused.') {
   apiMock.onPut(`/strategies/${STRATEGY_ID}`).replyOnce(status, buildErrorBody({ code, message }));

@@ -4,7 +4,7 @@ import type { StrategyResponse } from '@/api/generated/types.gen';
 import { renderScreen } from '@/testing';
 
 import { StrategyEditorScreen } from '../StrategyEditorScreen';
-import { buildStrategy, mockStrategiesApi, STRATEGY_ID } from '../testing';
+import { buildStrategy, mockStrategiesApi, pressButton, STRATEGY_ID } from '../testing';
 
 export async function renderEditor(params?: object) {
   const result = renderScreen(StrategyEditorScreen, { params });
@@ -17,10 +17,6 @@ export async function openStrategy(overrides: Partial<StrategyResponse> = {}) {
   const strategies = mockStrategiesApi(buildStrategy(overrides));
   const result = await renderEditor({ strategyId: STRATEGY_ID });
   return { ...result, strategies, getStored: () => strategies.get(STRATEGY_ID) };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function selectRadio(name: string) {

@@ -7,10 +7,9 @@ import { describeRules } from '@/features/rules';
 import { formatRelativeTime } from '@/formatting';
 
 import { hasErrorCode, useDrafts } from '../drafts/drafts';
-import { useSaveStrategy } from '../mutations';
+import { showRequestError, useSaveStrategy, useStatusMutation } from '../mutations';
 import type { SavedStrategy } from '../savedStrategies';
 import { POSITION_WARNING } from '../status';
-import { showRequestError, useStatusMutation } from '../useLiveToggle';
 import { toContent } from './formValues';
 import { createBaseline, type EditorState } from './useStrategyForm';
 

@@ -53,7 +53,8 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
         trailing={null}
         disabled={!isOnline}
         onPress={() => {
-          setMenuStrategy(null);
+          // The warning opens inside the menu: iOS cannot present one modal while dismissing another.
+          if (!remote.inPosition) setMenuStrategy(null);
           if (isLive) liveToggle.pause(remote);
           else liveToggle.goLive(remote);
         }}
@@ -99,9 +100,9 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
           {selected.remote &&
             (!selected.draft || selected.remote.status === 'live') &&
             renderToggleRow(selected.remote)}
+          {liveToggle.dialog}
         </StrategyMenu>
       )}
-      {liveToggle.dialog}
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { LivePosition, LiveSummary, StrategyResponse } from '@/api/generate
 import { formatAsOf, formatCount, formatRelativeTime } from '@/formatting';
 
 import type { SavedStrategy } from '../savedStrategies';
-import { describePauseReason } from '../status';
+import { describeDraft, describePauseReason } from '../status';
 
 function describePosition({ phase, entryTime }: LivePosition, marketTime: number): string {
   if (phase === 'exitPending') return 'Exit signaled · out at the next open';
@@ -35,8 +35,7 @@ export function describeActivity(
 
 /** Returns what needs the user's attention, if anything. */
 export function describeProblem({ draft, remote }: SavedStrategy): string | null {
-  if (draft?.rejection) return `Not synced. ${draft.rejection.message}`;
-  if (draft) return 'Saved on this device, and waiting to sync.';
+  if (draft) return describeDraft(draft);
   if (!remote) return null;
   const restriction = !remote.isAllowedOnPlan && 'Invalid until edited: 30m needs Platinum.';
   return [describePauseReason(remote), restriction].filter(Boolean).join(' ') || null;

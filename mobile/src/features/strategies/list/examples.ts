@@ -37,7 +37,7 @@ export const EXAMPLES: Example[] = [
     },
   },
   {
-    summary: 'EMA 20 crosses above EMA 50, and exits on the way back',
+    summary: 'In and out as EMA 20 crosses EMA 50',
     template: {
       name: 'Trend crossover',
       direction: 'long',
