@@ -125,6 +125,8 @@ def _format_ticker(market: SimulatedMarket, coin: SimulatedCoin) -> dict[str, ob
     return {
         "symbol": coin.symbol,
         "priceChangePercent": f"{100 * (last_price / candles[0].open - 1):.3f}",
+        "priceChange": f"{last_price - candles[0].open:.8f}",
+        "openPrice": f"{candles[0].open:.8f}",
         "lastPrice": f"{last_price:.8f}",
         "bidQty": "1.00000000",
         "quoteVolume": f"{sum(candle.close * candle.volume for candle in candles):.8f}",

@@ -55,6 +55,15 @@ def test_removed_pair_does_not_fail_the_other_tickers(stand_in):
     )
 
 
+def test_unchanged_price_has_a_change_of_zero(stand_in):
+    open_price = stand_in.fetch_json("ticker/24hr", symbols='["PEPEUSDT"]')[0]["openPrice"]
+    stand_in.post_control("price", symbol="PEPE", price=float(open_price))
+
+    tickers = call_exchange(stand_in.url, lambda exchange: exchange.fetch_tickers(["PEPEUSDT"]))
+
+    assert tickers["PEPEUSDT"].change_24h_pct == 0
+
+
 def test_candles_of_an_unknown_symbol_raise(stand_in):
     with pytest.raises(UnknownSymbolError):
         fetch_recent_candles(stand_in, "GONEUSDT")

@@ -12,7 +12,7 @@ from wickline.ingest.process import run_ingestion
 from wickline.ingest.settings import IngestSettings
 
 # More threads only contend for the interpreter, and each one's allocator retains memory.
-DATABASE_THREAD_COUNT = 4
+DATABASE_THREAD_COUNT = 3
 
 
 async def run_until_signal(settings: IngestSettings) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from wickline.adapters.exchange_types import ExchangeCandle
 from wickline.core.queue import Queue, enqueue_after_commit
 from wickline.engine.simulation import PositionPhase
-from wickline.engine.timeframes import BASE_TIMEFRAME
+from wickline.ingest.paging import CANDLE_MS
 from wickline.ingest.relisting import find_relisting_time, start_series
 from wickline.ingest.tracking import lock_coin
 from wickline.market.candle_storage import copy_candles
@@ -21,8 +21,6 @@ from wickline.strategies.activation import pause_strategies
 from wickline.strategies.models import PauseReason, Strategy
 
 logger = logging.getLogger(__name__)
-
-CANDLE_MS = BASE_TIMEFRAME.duration_ms
 
 
 def append_candles(

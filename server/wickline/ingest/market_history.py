@@ -11,6 +11,7 @@ from wickline.engine.indicators import IndicatorSeries
 from wickline.engine.labels import Label, Trend, compute_labels, compute_trends
 from wickline.engine.series import CoinSeries
 from wickline.engine.timeframes import floor_time
+from wickline.ingest.market_state import STATE_INTERVAL_MS
 from wickline.market.coins import BTC_SYMBOL, list_ranked_coins
 from wickline.market.market_state import build_market_state, get_latest_market_state
 from wickline.market.models import Coin
@@ -19,7 +20,6 @@ from wickline.market.snapshots import RETAINED_SNAPSHOT_COUNT
 
 logger = logging.getLogger(__name__)
 
-STATE_INTERVAL_MS = MARKET_STATE_TIMEFRAME.duration_ms
 # The latest closes are left to `MarketStateRecorder`, which waits for coins that lag behind.
 RECENT_STATES_MS = RETAINED_SNAPSHOT_COUNT // 2 * STATE_INTERVAL_MS
 

@@ -8,14 +8,14 @@ from sqlalchemy.orm import Session
 
 from wickline.adapters.exchange_types import FeedError
 from wickline.engine.arrays import IntArray
-from wickline.engine.timeframes import BASE_TIMEFRAME, DAY_MS
+from wickline.engine.timeframes import DAY_MS
+from wickline.ingest.paging import CANDLE_MS
 from wickline.market.clock import get_market_time
 from wickline.market.coins import BTC_SYMBOL
 from wickline.market.models import Candle, Coin
 from wickline.market.series import discard_cached_series
 from wickline.market.snapshots import replace_snapshots
 
-CANDLE_MS = BASE_TIMEFRAME.duration_ms
 RELISTING_GAP_MS = DAY_MS
 
 
