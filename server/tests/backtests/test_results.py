@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import select, update
 
 from tests.factories.backtests import (
     build_active_rules,
@@ -21,6 +22,9 @@ from tests.factories.strategies import (
 )
 from tests.support.queue import run_queued_tasks, take_queued_tasks
 from wickline.backtests import tasks
+from wickline.backtests.models import BacktestRun
+from wickline.backtests.service import RUN_RETENTION
+from wickline.core.clock import get_wall_time
 from wickline.core.queue import Queue
 from wickline.engine.labels import Trend
 from wickline.engine.timeframes import DAY_MS, HOUR_MS
@@ -218,3 +222,16 @@ def test_deleting_the_strategy_deletes_its_queued_run(client, headers, strategy)
     run_queued_tasks(Queue.JOBS)
 
     assert client.get(f"/backtests/{run_id}", headers=headers).status_code == 404
+
+
+def test_only_old_runs_that_were_superseded_expire(client, session, headers, strategy):
+    _, recent_id, last_id = (complete_backtest(client, headers, strategy)["id"] for _ in range(3))
+    expired_at = get_wall_time() - 2 * RUN_RETENTION
+    session.execute(
+        update(BacktestRun).where(BacktestRun.id != recent_id).values(created_at=expired_at)
+    )
+    session.commit()
+
+    tasks.delete_expired_runs()
+
+    assert set(map(str, session.scalars(select(BacktestRun.id)))) == {recent_id, last_id}

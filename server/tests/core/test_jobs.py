@@ -1,7 +1,7 @@
 """The shared job lifecycle, exercised on the table of backtest runs."""
 
 import pytest
-from sqlalchemy import delete, func, update
+from sqlalchemy import delete, func, select, update
 
 from dev.polling import wait_until
 from tests.factories.strategies import create_strategy
@@ -100,6 +100,15 @@ def test_error_fails_the_job_with_a_message_for_the_user(session, job, error, ex
     execute_with(job, raise_error)
 
     assert (reload_job(session, job).status, job.error) == (JobStatus.FAILED, expected_message)
+
+
+def test_lost_database_connection_leaves_the_job_to_be_requeued(session, job):
+    def disconnect_session(job_session, _run, _report_progress):
+        job_session.execute(select(func.pg_terminate_backend(func.pg_backend_pid())))
+
+    execute_job(BacktestRun, str(job.id), compute_result=disconnect_session, store_result=None)
+
+    assert reload_job(session, job).status is JobStatus.RUNNING
 
 
 def test_job_deleted_while_running_ends_quietly(session, job, caplog):

@@ -1,13 +1,15 @@
 """Submits and reads backtests, within the user's plan."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Text, cast, delete, select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from wickline.accounts.models import User
 from wickline.backtests.models import BacktestRun
 from wickline.backtests.schemas import BacktestResult, BacktestRunResponse
+from wickline.core.clock import get_wall_time
 from wickline.core.errors import LimitName, NotFoundError, PlanLimitError
 from wickline.core.jobs import submit_job
 from wickline.engine.rules import Condition, StrategyRules, Unit, ValueOperand
@@ -17,6 +19,7 @@ from wickline.plans.limits import require_timeframes
 from wickline.strategies.models import Strategy, compute_rules_digest
 from wickline.strategies.service import lock_strategy
 
+RUN_RETENTION = timedelta(days=30)
 COIN_SPECIFIC_UNITS = {Unit.PRICE, Unit.MACD, Unit.VOLUME}
 
 EMPTY_RESULT: dict[str, object] = {
@@ -67,6 +70,20 @@ def get_run(session: Session, user: User, run_id: UUID) -> BacktestRun:
     if run is None:
         raise NotFoundError("backtest")
     return run
+
+
+def delete_expired_runs(session: Session) -> None:
+    """Delete old runs with their comparisons, except for each strategy's last backtest."""
+    session.execute(
+        delete(BacktestRun).where(
+            BacktestRun.created_at < get_wall_time() - RUN_RETENTION,
+            BacktestRun.source_run_id.is_(None),
+            BacktestRun.strategy_id == Strategy.id,
+            Strategy.last_backtest["runId"]
+            .as_string()
+            .is_distinct_from(cast(BacktestRun.id, Text)),
+        )
+    )
 
 
 def list_coin_specific_conditions(rules: StrategyRules) -> list[Condition]:

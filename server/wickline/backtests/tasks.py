@@ -1,9 +1,12 @@
-from wickline.backtests import execution
+from wickline.backtests import execution, service
 from wickline.backtests.models import BacktestRun, SignificanceTest
+from wickline.core.database import open_transaction
 from wickline.core.jobs import REQUEUE_INTERVAL_SECONDS, execute_job, requeue_lost_jobs
 from wickline.core.queue import celery_app, schedule_task
 
 REQUEUE_TASK_NAME = "backtests.requeue_lost_backtests"
+CLEANUP_TASK_NAME = "backtests.delete_expired_runs"
+CLEANUP_INTERVAL_SECONDS = 3600
 
 
 @celery_app.task(name=BacktestRun.task_name)
@@ -32,4 +35,11 @@ def requeue_lost_backtests() -> None:
     requeue_lost_jobs(SignificanceTest)
 
 
+@celery_app.task(name=CLEANUP_TASK_NAME)
+def delete_expired_runs() -> None:
+    with open_transaction() as session:
+        service.delete_expired_runs(session)
+
+
+schedule_task(CLEANUP_TASK_NAME, interval_seconds=CLEANUP_INTERVAL_SECONDS)
 schedule_task(REQUEUE_TASK_NAME, interval_seconds=REQUEUE_INTERVAL_SECONDS)

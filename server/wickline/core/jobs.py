@@ -15,7 +15,7 @@ from typing import ClassVar, Generic, TypeVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, func, select, update
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from wickline.core.clock import get_wall_time
@@ -129,6 +129,8 @@ def execute_job(
                 job.status, job.progress = JobStatus.DONE, 1.0
     except (JobError, ApiError) as error:
         attempt.update_job(status=JobStatus.FAILED, error=str(error))
+    except OperationalError as error:
+        logger.warning("Leaving job %s to be requeued after a database error: %s", job_id, error)
     except Exception:
         logger.exception("%s %s failed", model.__name__, job_id)
         attempt.update_job(status=JobStatus.FAILED, error=INTERNAL_ERROR_MESSAGE)
