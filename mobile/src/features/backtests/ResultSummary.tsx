@@ -33,7 +33,6 @@ function MetricTiles({ run }: { run: BacktestRun }) {
         label="Drawdown"
         value={formatSignedPercent(drawdownPct, 1)}
         color={getChangeColor(drawdownPct)}
-        explanation="The deepest fall from a peak of the equity curve: the worst loss you would have had to sit through, counting open positions at every close."
       />
     </Row>
   );

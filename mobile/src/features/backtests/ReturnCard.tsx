@@ -25,8 +25,8 @@ export function ReturnCard({ run }: { run: BacktestRun }) {
             ? `${formatDate(touchedPoint.time)} ${formatTime(touchedPoint.time)}`
             : 'Total return'}
         </Text>
-        <ExplanationButton title="Total return">
-          {`What the strategy made or lost over the whole period, after fees, staking everything on each trade. It includes a position that is still open. The dashed line is what buying ${base} at the start and holding it would have made. Touch the curve to read any day.`}
+        <ExplanationButton title="Return and drawdown">
+          {`Total return is what the strategy made or lost over the whole period, after fees, including a position that is still open. The dashed line is what buying ${base} at the start and holding it would have made. Touch the curve to read any day.\n\nDrawdown is the curve's deepest fall from a peak: the worst loss you would have had to sit through.`}
         </ExplanationButton>
       </Row>
       <Row wrap justify="space-between" align="flex-end">

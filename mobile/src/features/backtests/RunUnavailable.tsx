@@ -34,7 +34,7 @@ export function RunUnavailable({ query }: { query: UseQueryResult<BacktestRun> }
       <EmptyState
         icon={FileX}
         title="This backtest is gone"
-        message="A backtest is deleted together with its strategy."
+        message="Its strategy was deleted, or a newer backtest replaced it."
         action={{
           label: 'Open Strategies',
           onPress: () => navigation.navigate('Tabs', { screen: 'Strategies' }, { pop: true }),

@@ -39,6 +39,6 @@ export function useCandleRange(
     queryFn: ({ signal }) => fetchCandleRange(symbol, timeframe, range, signal),
     // Browsing 20 trades would otherwise push the Screener out of the persisted cache.
     meta: { persist: false },
-    gcTime: 60_000,
+    gcTime: 0,
   });
 }

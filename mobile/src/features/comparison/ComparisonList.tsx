@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ComparisonResult, ComparisonRow } from '@/api/generated/types.gen';
-import { FilterPills, IconButton, OfflineBanner, Row, Text } from '@/components';
+import { FilterPills, IconButton, OfflineBanner, Row, SectionLabel, Text } from '@/components';
 import { useOpenCoinBacktest, type BacktestRun } from '@/features/backtests/queries';
 import { RunHeading } from '@/features/backtests/RunHeading';
 import { useCopyToCoin } from '@/features/backtests/useCopyToCoin';
@@ -52,16 +52,19 @@ export function ComparisonList({ run, result }: ComparisonListProps) {
       <OfflineBanner />
       <RunHeading run={run} subject="All coins" />
       <ComparisonOverview run={run} result={result} />
-      <Row gap="xs" justify="space-between" align="flex-start" style={styles.sortControls}>
+      <View>
+        <Row justify="space-between" style={styles.sortHeading}>
+          <SectionLabel>Coin by coin</SectionLabel>
+          <IconButton
+            icon={ArrowUpDown}
+            variant="plain"
+            label="Reverse the order"
+            isSelected={isReversed}
+            onPress={() => setIsReversed(!isReversed)}
+          />
+        </Row>
         <FilterPills label="Sort by" options={SORT_OPTIONS} value={sortKey} onChange={setSortKey} />
-        <IconButton
-          icon={ArrowUpDown}
-          variant="plain"
-          label="Reverse the order"
-          isSelected={isReversed}
-          onPress={() => setIsReversed(!isReversed)}
-        />
-      </Row>
+      </View>
     </View>
   );
   const footer = result.skippedSymbols.length > 0 && (
@@ -87,6 +90,6 @@ export function ComparisonList({ run, result }: ComparisonListProps) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.xs },
-  sortControls: { marginRight: -spacing.md },
+  sortHeading: { marginTop: -spacing.sm, marginRight: -spacing.md },
   footer: { paddingTop: spacing.md },
 });
