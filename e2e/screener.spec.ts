@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { IndicatorSnapshot } from '../mobile/src/api/generated/types.gen';
+import type { CoinSummary, IndicatorSnapshot } from '../mobile/src/api/generated/types.gen';
 import { API_URL } from './support/addresses';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getCoinRows, listVisibleCoins, selectScan } from './support/screener';
 import { signIn, standIns, type TestUser } from './support/users';
@@ -79,12 +80,46 @@ test('a favorite is stored on the account and filters the list', async ({ page, 
   await openScreener(page, user);
   await getCoinRows(page, 'SOL').click();
 
-  await page.getByRole('button', { name: 'Add SOL to favorites' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Show only favorites' }).click();
+  await pressButton(page, 'Add SOL to favorites');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Show only favorites');
 
   await expect.poll(() => listVisibleCoins(page)).toEqual(['SOL']);
   await expect.poll(() => user.api.get('/me/favorites')).toEqual(['SOLUSDT']);
+});
+
+test('the list keeps its scroll position while a coin is open', async ({ page, user }) => {
+  const coins = await user.api.get<CoinSummary[]>('/coins');
+  await openScreener(page, user);
+  await getCoinRows(page, 'BTC').hover();
+  await page.mouse.wheel(0, 3000);
+  const row = getCoinRows(page, coins[48]?.base);
+
+  await row.click();
+  await page.getByRole('button', { name: /to favorites$/ }).click();
+  await pressButton(page, 'Back');
+
+  await expect(row).toHaveAccessibleName(/favorite/);
+  await expect(row).toBeInViewport();
+  await row.hover();
+  await page.mouse.wheel(0, 9000);
+  await expect(getCoinRows(page, coins.at(-1)?.base)).toBeInViewport();
+});
+
+test('a preset becomes a draft on any chosen coin, and the scan is still on afterwards', async ({
+  page,
+  user,
+}) => {
+  await openScreener(page, user);
+  await selectScan(page, 'Volume spike');
+
+  await pressButton(page, 'Make it a strategy');
+  await page.getByRole('radio', { name: 'ETH/USDT' }).click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('ETH volume spike 1h');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Clear scan');
+  await expect(page.getByRole('radio', { name: 'All 100' })).toBeVisible();
 });
 
 test('a price reaches the list over the socket', async ({ page, user }) => {
@@ -164,7 +199,7 @@ test('a scan updates at a close, and a match becomes a draft in one tap', async 
     page.getByRole('radio', { name: `All ${oversold.length}`, exact: true }),
   ).toBeVisible();
   await searchFor(page, 'ada');
-  await page.getByRole('button', { name: 'Create this strategy on ADA' }).click();
+  await pressButton(page, 'Create this strategy on ADA');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('ADA oversold 1h');
 });
 

@@ -6,6 +6,7 @@ import { formatDuration } from '@/formatting';
 import { useIsStale, useMarketTime } from './marketTime';
 import { useMarket } from './queries';
 import { floorTime, TIMEFRAME_DURATIONS_MS } from './timeframes';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface FeedStatusPillProps {
   timeframe: Timeframe;
@@ -18,6 +19,7 @@ export function FeedStatusPill({ timeframe, lastCloseTime }: FeedStatusPillProps
   const marketTime = useMarketTime();
   const isOnline = useIsOnline();
   const isConnected = useIsSocketConnected();
+  const isNarrow = useIsNarrowWindow();
   const closeTime = lastCloseTime ?? market.data?.lastCloseTime;
   const isStale = useIsStale(closeTime, timeframe);
 
@@ -28,5 +30,6 @@ export function FeedStatusPill({ timeframe, lastCloseTime }: FeedStatusPillProps
     return <StatusPill tone="neutral" label="CONNECTING" />;
   const nextCloseTime = floorTime(marketTime, timeframe) + TIMEFRAME_DURATIONS_MS[timeframe];
   const countdown = formatDuration(nextCloseTime - marketTime);
-  return <StatusPill tone="positive" label={`LIVE · next close ${countdown}`} />;
+  const detail = isNarrow ? `${countdown} left` : `next close ${countdown}`;
+  return <StatusPill tone="positive" label={`LIVE · ${detail}`} />;
 }

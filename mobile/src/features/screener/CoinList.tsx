@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ScreenerRow, Timeframe } from '@/api/generated/types.gen';
 import { Row, Text, usePullToRefresh } from '@/components';
@@ -57,6 +58,9 @@ export function CoinList({
   const favorites = new Set(useFavorites().data);
   const prices = useLivePrices(isSortedByChange(sortOrder));
 
+  // Without the tiles, the first search results fit above the keyboard.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
   const scanMatches = scan.active && new Set(scan.query.data?.symbols);
   const filtered = filterRows(rows, filters, { timeframe, favorites, scanMatches });
 
@@ -77,7 +81,7 @@ export function CoinList({
   const header = (
     <View style={styles.header}>
       {notices}
-      <MarketTiles />
+      {!isKeyboardVisible && <MarketTiles />}
       <View style={styles.controls}>
         <ScreenerControls
           timeframe={timeframe}

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ScreenerRow, Timeframe } from '@/api/generated/types.gen';
 import { Icon, IconButton, Row, Sparkline, Tag, Text, Touchable } from '@/components';
@@ -10,6 +10,7 @@ import { useIsStale } from '@/features/market/marketTime';
 import { PriceColumn } from '@/features/market/PriceColumn';
 import { useAllowedTimeframes } from '@/features/market/timeframes';
 import { TrendTag } from '@/features/market/TrendTag';
+import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import { formatInteger, formatPercent, formatPrice, formatSignedPercent } from '@/formatting';
 import { createThemedStyles, getChangeColor, spacing } from '@/theme';
 
@@ -26,9 +27,8 @@ interface CoinRowProps {
   onCreateStrategy?: (symbol: string) => void;
 }
 
-// Below this window width, three trend tags and a price leave no room for a full sparkline.
-const NARROW_WINDOW_WIDTH = 360;
-const NARROW_SPARKLINE_WIDTH = 32;
+// What three trend tags and a price leave over in a narrow window.
+const NARROW_SPARKLINE_WIDTH = 40;
 
 function describePrice({ lastPrice, change24hPct }: LivePrice): string {
   return `${formatPrice(lastPrice)}, ${formatSignedPercent(change24hPct)} in 24 hours`;
@@ -46,7 +46,7 @@ export const CoinRow = memo(function CoinRow({
   const { coin } = row;
   const price = useLivePrice(coin);
   const isStale = useIsStale(coin.lastCloseTime, timeframe) && isCurrent;
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   // A cached row can still hold a timeframe that a downgrade has locked.
   const allowedTimeframes = useAllowedTimeframes();
   const readings = row.readings.filter((reading) => allowedTimeframes.includes(reading.timeframe));
@@ -71,7 +71,7 @@ export const CoinRow = memo(function CoinRow({
       <Sparkline
         values={row.sparkline}
         color={getChangeColor(price.change24hPct)}
-        width={isNarrow ? NARROW_SPARKLINE_WIDTH : undefined}
+        width={isNarrow && readings.length > 2 ? NARROW_SPARKLINE_WIDTH : undefined}
       />
     );
   }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Timeframe } from '@/api/generated/types.gen';
 import { FilterPills, IconButton, playHaptic, Row, SearchField } from '@/components';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
+import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 import type { LabelFilter, RowFilters, SortOrder } from './selectRows';
@@ -31,19 +32,39 @@ export function ScreenerControls({
   onSortOrderChange,
   scanButton,
 }: ScreenerControlsProps) {
+  const isNarrow = useIsNarrowWindow();
+  const timeframeSwitch = (
+    <TimeframeSwitch compact value={timeframe} onChange={onTimeframeChange} />
+  );
+  const iconButtons = (
+    <View style={styles.iconButtons}>
+      <IconButton
+        icon={Star}
+        label={filters.onlyFavorites ? 'Stop showing only favorites' : 'Show only favorites'}
+        isSelected={filters.onlyFavorites}
+        onPress={() => {
+          playHaptic('selection');
+          onFiltersChange({ ...filters, onlyFavorites: !filters.onlyFavorites });
+        }}
+      />
+      <SortButton value={sortOrder} onChange={onSortOrderChange} />
+    </View>
+  );
+
+  // In a narrow window the timeframe switch would leave the search field three letters.
   return (
-    <View style={styles.controls}>
-      <Row>
-        <View style={styles.search}>
+    <View>
+      <Row style={styles.searchRow}>
+        <View style={styles.fill}>
           <SearchField
             label="Search coins"
             value={filters.searchText}
             onChangeText={(searchText) => onFiltersChange({ ...filters, searchText })}
           />
         </View>
-        <TimeframeSwitch compact value={timeframe} onChange={onTimeframeChange} />
+        {isNarrow ? iconButtons : timeframeSwitch}
       </Row>
-      <Row wrap gap="xs" justify="space-between" style={styles.filters}>
+      <Row gap="xs" justify="space-between">
         <FilterPills<LabelFilter>
           label="Trend"
           options={[
@@ -54,29 +75,19 @@ export function ScreenerControls({
           value={filters.label}
           onChange={(label) => onFiltersChange({ ...filters, label })}
         />
-        <View style={styles.iconButtons}>
-          <IconButton
-            icon={Star}
-            label={filters.onlyFavorites ? 'Stop showing only favorites' : 'Show only favorites'}
-            isSelected={filters.onlyFavorites}
-            onPress={() => {
-              playHaptic('selection');
-              onFiltersChange({ ...filters, onlyFavorites: !filters.onlyFavorites });
-            }}
-          />
-          <SortButton value={sortOrder} onChange={onSortOrderChange} />
-        </View>
-        <View style={styles.scan}>{scanButton}</View>
+        {!isNarrow && iconButtons}
+      </Row>
+      <Row>
+        {isNarrow && timeframeSwitch}
+        <View style={styles.fill}>{scanButton}</View>
       </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm },
-  search: { flex: 1 },
-  filters: { rowGap: 0 },
+  searchRow: { marginBottom: spacing.xs },
+  fill: { flex: 1 },
   // The negative margins align the circles, not their larger touch targets, with the edges.
   iconButtons: { flexDirection: 'row', marginHorizontal: -spacing.xs },
-  scan: { flexGrow: 1, flexBasis: 190 },
 });

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { Sparkline } from '@/components/Sparkline';
 import { buildMarket } from '@/features/market/testing';
-import { apiMock, buildErrorBody, emitServerEvent, setOnline } from '@/testing';
+import { apiMock, buildErrorBody, emitServerEvent, pressButton, setOnline } from '@/testing';
 
 import {
   buildRow,
@@ -27,10 +27,6 @@ async function showScreener(replies?: Parameters<typeof mockScreenerApi>[0]) {
   return view;
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function pressRadio(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
 }
@@ -39,8 +35,8 @@ function searchFor(text: string) {
   fireEvent.changeText(screen.getByLabelText('Search coins'), text);
 }
 
-function sortBy(name: string) {
-  pressButton(/^Sort/);
+async function sortBy(name: string) {
+  await pressButton(/^Sort/);
   pressRadio(name);
 }
 
@@ -91,7 +87,7 @@ describe('rows', () => {
       await showScreener({
         rows: buildRows().map((row, index) => ({ ...row, sparkline: [index] })),
       });
-      sortBy(order);
+      await sortBy(order);
       jest.mocked(Sparkline).mockClear();
 
       emitPrices({ ETH: ['3300.5', 3.1] });
@@ -166,14 +162,14 @@ describe('filters', () => {
       screen.getByText('No coin in the top 100 matches “eth” and is bearish on 1h.'),
     ).toBeVisible();
 
-    pressButton('Clear filters');
+    await pressButton('Clear filters');
     expect(listShownCoins()).toHaveLength(4);
   });
 
   test('the star shows only favorites', async () => {
     await showScreener({ favorites: ['SOLUSDT'] });
 
-    pressButton('Show only favorites');
+    await pressButton('Show only favorites');
 
     await waitFor(() => expect(listShownCoins()).toEqual(['SOL']));
   });
@@ -181,7 +177,7 @@ describe('filters', () => {
   test('without favorites the star says how to add one', async () => {
     await showScreener();
 
-    pressButton('Show only favorites');
+    await pressButton('Show only favorites');
 
     expect(screen.getByText('No favorites yet')).toBeVisible();
   });
@@ -194,14 +190,14 @@ describe('filters', () => {
   ])('%s sorts the rows, with missing values last', async (order, expected) => {
     await showScreener();
 
-    sortBy(order);
+    await sortBy(order);
 
     expect(listShownCoins()).toEqual(expected);
   });
 
   test('the order by 24h change follows live prices', async () => {
     await showScreener();
-    sortBy('Top gainers');
+    await sortBy('Top gainers');
 
     emitPrices({ SOL: ['170', 14] });
 
@@ -234,7 +230,7 @@ describe('market state', () => {
   test('a missing sentiment reading is explained', async () => {
     await showScreener({ market: buildMarket({ sentiment: null }) });
 
-    pressButton('About Sentiment');
+    await pressButton('About Sentiment');
 
     expect(screen.getByText(/There is no recent reading/)).toBeVisible();
   });
@@ -262,7 +258,7 @@ describe('states', () => {
     await screen.findByText('Something went wrong.');
 
     mockScreenerApi();
-    pressButton('Try again');
+    await pressButton('Try again');
 
     expect(await findCoinRow('BTC')).toBeVisible();
   });

@@ -20,6 +20,7 @@ import { MIN_TOUCH_SIZE, radii } from '@/theme';
 import { CoinList } from './CoinList';
 import { FeedNotices } from './FeedNotices';
 import { MarketTiles } from './MarketTiles';
+import { PauseWhileCovered } from './PauseWhileCovered';
 import { useScreenerRows } from './queries';
 
 export function ScreenerScreen() {
@@ -45,14 +46,16 @@ export function ScreenerScreen() {
   if (rows?.length) {
     return (
       <Screen header={header} scroll={false}>
-        <CoinList
-          rows={rows}
-          isCurrent={isOnline && !rowsQuery.isStale}
-          timeframe={timeframe}
-          onTimeframeChange={setSelectedTimeframe}
-          onRefresh={refetchAll}
-          notices={<FeedNotices rowsQuery={rowsQuery} timeframe={timeframe} />}
-        />
+        <PauseWhileCovered>
+          <CoinList
+            rows={rows}
+            isCurrent={isOnline && !rowsQuery.isStale}
+            timeframe={timeframe}
+            onTimeframeChange={setSelectedTimeframe}
+            onRefresh={refetchAll}
+            notices={<FeedNotices rowsQuery={rowsQuery} timeframe={timeframe} />}
+          />
+        </PauseWhileCovered>
       </Screen>
     );
   }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Timeframe } from '@/api/generated/types.gen';
 import { Icon, Text, Touchable } from '@/components';
+import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -21,6 +22,7 @@ import type { ScanState } from './useScan';
 export function ScanButton({ scan, timeframe }: { scan: ScanState; timeframe: Timeframe }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   const color = scan.active ? 'selection' : 'textSecondary';
   const label = scan.active ? `Scan: ${scan.active.name}` : 'Scan for a setup';
   return (
@@ -35,7 +37,7 @@ export function ScanButton({ scan, timeframe }: { scan: ScanState; timeframe: Ti
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.label}
           >
-            {label}
+            {isNarrow ? 'Scan' : label}
           </Text>
           <Icon icon={ChevronDown} size={16} color={color} />
         </View>

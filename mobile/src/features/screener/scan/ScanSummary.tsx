@@ -7,6 +7,7 @@ import type { ScanResult } from '@/api/generated/types.gen';
 import { Button, Card, IconButton, Row, Text } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
 import { useMarketTime } from '@/features/market/marketTime';
+import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import { buildFilterClause, type Rules } from '@/features/rules';
 import { formatAsOf, formatCount } from '@/formatting';
 import { spacing } from '@/theme';
@@ -22,13 +23,15 @@ interface ScanSummaryProps {
 
 export function ScanSummary({ scan, result, onClear, onCreateStrategy }: ScanSummaryProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // The scan button names the scan, except in a narrow window.
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card aria-label="Scan result" style={styles.card}>
       <Row align="flex-start">
         <View style={styles.text}>
           {result && <MatchCount result={result} />}
           <Text variant="caption" color="textSecondary">
-            {scan.description}
+            {isNarrow ? `${scan.name}: ${scan.description}` : scan.description}
           </Text>
           {result &&
             listCaveats(result, scan.rules).map((caveat) => (

@@ -4,7 +4,7 @@ import type { ScanResult, StrategyResponse } from '@/api/generated/types.gen';
 import { zStrategyRules } from '@/api/generated/zod.gen';
 import { NO_FILTERS } from '@/features/rules';
 import { buildCondition, buildStrategy } from '@/features/strategies/testing';
-import { apiMock, buildErrorBody, emitServerEvent } from '@/testing';
+import { apiMock, buildErrorBody, emitServerEvent, pressButton } from '@/testing';
 
 import { findCoinRow, listShownCoins, mockScreenerApi, renderScreener } from '../testing';
 import { buildPresetRules, PRESETS } from './presets';
@@ -25,7 +25,7 @@ function mockScanResult(overrides: Partial<ScanResult> = {}) {
 async function selectScan(name: string, strategies: StrategyResponse[] = []) {
   mockScreenerApi({ strategies });
   const view = renderScreener();
-  fireEvent.press(await screen.findByRole('button', { name: 'Scan for a setup' }));
+  await pressButton('Scan for a setup');
   fireEvent.press(await screen.findByRole('radio', { name }));
   return view;
 }
@@ -79,7 +79,7 @@ test('clearing the scan shows every coin again', async () => {
   await selectScan('Oversold');
   await waitForCoins(['SOL']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Clear scan' }));
+  await pressButton('Clear scan');
 
   expect(listShownCoins()).toHaveLength(4);
 });
@@ -87,7 +87,7 @@ test('clearing the scan shows every coin again', async () => {
 test('one tap on a match opens the preset as a draft on that coin', async () => {
   const { getCurrentRoute } = await selectScan('Overbought');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create this strategy on SOL' }));
+  await pressButton('Create this strategy on SOL');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'StrategyEditor',
@@ -100,7 +100,7 @@ test('a preset without matches can become a draft on any coin', async () => {
   const { getCurrentRoute } = await selectScan('Oversold');
   await screen.findByText('No coins match right now');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Make it a strategy' }));
+  await pressButton('Make it a strategy');
   fireEvent.press(await screen.findByRole('radio', { name: 'ETH/USDT' }));
 
   expect(getCurrentRoute().params).toMatchObject({ template: { symbol: 'ETHUSDT' } });
@@ -161,7 +161,7 @@ test('a failed scan can be retried', async () => {
   await screen.findByText("Couldn't run the scan");
 
   mockScanResult();
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await findCoinRow('SOL')).toBeVisible();
 });
