@@ -8,7 +8,7 @@ interface Fixtures {
   plan: Plan;
   user: TestUser;
   failOnPageError: void;
-  followSystemTheme: void;
+  prepareScreenshots: void;
   disableFastRefresh: void;
 }
 
@@ -38,10 +38,11 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  // Lets `captureScreen` switch themes through the browser's color scheme.
-  followSystemTheme: [
-    async ({ context }, provide, { project }) => {
+  // Lets `captureScreen` switch themes through the browser's color scheme, and stills animations.
+  prepareScreenshots: [
+    async ({ context, page }, provide, { project }) => {
       if (project.name === 'screens') {
+        await page.emulateMedia({ reducedMotion: 'reduce' });
         await context.addInitScript(() => {
           if (window !== window.top) return;
           const stored = { state: { appearance: 'system' }, version: 0 };

@@ -55,6 +55,16 @@ test('a dropped socket reconnects', () => {
   expect(sockets).toHaveLength(2);
 });
 
+test('a socket that falls silent is replaced', () => {
+  openSocket('token', handlers);
+  sockets[0].receive({ type: 'ready' });
+
+  jest.advanceTimersByTime(91_000);
+
+  expect(sockets[0].close).toHaveBeenCalled();
+  expect(sockets).toHaveLength(2);
+});
+
 test('repeated failures lengthen the delay', () => {
   openSocket('token', handlers);
   for (const index of [0, 1]) {
