@@ -1,8 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { LiveSummary } from '@/api/generated/types.gen';
-import { apiMock, buildErrorBody, buildPush, renderScreen, setOnline } from '@/testing';
+import {
+  apiMock,
+  buildErrorBody,
+  buildPush,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 
+import { pickContent } from './content';
 import { createFormSchema, createFormValues } from './editor/formValues';
 import { EXAMPLES } from './list/examples';
 import { StrategiesScreen } from './StrategiesScreen';
@@ -10,7 +18,7 @@ import {
   buildLastBacktest,
   buildStrategy,
   mockStrategiesApi,
-  pressButton,
+  storeDraft,
   STRATEGY_ID,
 } from './testing';
 
@@ -202,4 +210,17 @@ test('offline, a stored strategy cannot be deleted or set live', async () => {
 
   expect(screen.getByRole('button', { name: /^Delete/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: /^Go live/ })).toBeDisabled();
+});
+
+test('discarding an unsynced edit shows the stored version again', async () => {
+  const content = pickContent(buildStrategy({ name: 'Mine' }));
+  await storeDraft({ id: STRATEGY_ID, baseVersion: 1, content });
+  mockStrategiesApi(buildStrategy());
+  renderScreen(StrategiesScreen);
+
+  await pressButton('Actions for Mine');
+  await pressButton('Discard unsynced changes');
+  await pressButton('Discard changes');
+
+  expect(await screen.findByText('Dip buyer')).toBeOnTheScreen();
 });

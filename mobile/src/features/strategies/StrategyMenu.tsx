@@ -10,6 +10,7 @@ import { createId, getErrorMessage, useIsOnline } from '@/api';
 import { ConfirmDialog, ListRow, Sheet, showToast } from '@/components';
 
 import { fitName } from './content';
+import { DiscardDraftRow } from './drafts/DiscardDraftRow';
 import { showRequestError, useDeleteStrategy, useSaveStrategy } from './mutations';
 import type { SavedStrategy } from './savedStrategies';
 import { POSITION_WARNING } from './status';
@@ -92,6 +93,7 @@ export function StrategyMenu({ strategy, onClose, onDeleted, children }: Strateg
           isLoading={saveMutation.isPending}
           onPress={duplicateStrategy}
         />
+        {remote && strategy.draft && <DiscardDraftRow strategyId={id} onClose={onClose} />}
         <ListRow
           icon={Trash}
           title="Delete"

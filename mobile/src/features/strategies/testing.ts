@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Condition, LastBacktest, StrategyResponse } from '@/api/generated/types.gen';
 import { NO_FILTERS } from '@/features/rules';
@@ -84,10 +83,6 @@ export function mockStrategiesApi(...initialStrategies: StrategyResponse[]) {
     return [204];
   });
   return strategies;
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function storeDraft(draft: Draft, userId = USER_ID): Promise<void> {

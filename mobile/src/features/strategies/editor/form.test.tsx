@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { zIndicator } from '@/api/generated/zod.gen';
 import { buildCoin } from '@/features/market/testing';
-import { apiMock } from '@/testing';
+import { apiMock, pressButton } from '@/testing';
 
-import { buildCondition, mockStrategiesApi, pressButton } from '../testing';
+import { buildCondition, mockStrategiesApi } from '../testing';
 import {
   confirmCondition,
   openStrategy,

@@ -1,17 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock, buildErrorBody, renderScreen, setOnline } from '@/testing';
+import { apiMock, buildErrorBody, pressButton, renderScreen, setOnline } from '@/testing';
 
 import { StrategiesScreen } from '../StrategiesScreen';
 import { StrategyEditorScreen } from '../StrategyEditorScreen';
-import {
-  buildStrategy,
-  countStoredDrafts,
-  mockStrategiesApi,
-  pressButton,
-  STRATEGY_ID,
-} from '../testing';
+import { buildStrategy, countStoredDrafts, mockStrategiesApi, STRATEGY_ID } from '../testing';
 import { openStrategy, renderEditor, saveStrategy, selectRadio, typeText } from './testing';
 
 function refuseNextSave(status: number, code: string, message = 'Refused.') {

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { StrategyResponse } from '@/api/generated/types.gen';
-import { renderScreen } from '@/testing';
+import { pressButton, renderScreen } from '@/testing';
 
 import { StrategyEditorScreen } from '../StrategyEditorScreen';
-import { buildStrategy, mockStrategiesApi, pressButton, STRATEGY_ID } from '../testing';
+import { buildStrategy, mockStrategiesApi, STRATEGY_ID } from '../testing';
 
 export async function renderEditor(params?: object) {
   const result = renderScreen(StrategyEditorScreen, { params });
