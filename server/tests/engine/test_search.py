@@ -1,5 +1,6 @@
 from collections import Counter
 
+import numpy as np
 import pytest
 
 from tests.factories.engine import (
@@ -22,7 +23,7 @@ from wickline.engine.search import (
     sweep_candidates,
 )
 from wickline.engine.series import CoinSeries
-from wickline.engine.timeframes import Timeframe, subtract_months
+from wickline.engine.timeframes import HOUR_MS, Timeframe, subtract_months
 
 LONG, HOURLY = Direction.LONG, Timeframe.ONE_HOUR
 CANDLES_PER_DAY = 48
@@ -147,7 +148,7 @@ def test_the_shortlist_does_not_depend_on_the_price_scale(result):
 
 
 @pytest.mark.parametrize("direction", Direction)
-def test_the_sweep_scores_the_trades_of_a_backtest(result, direction):
+def test_the_sweep_scores_the_trades_of_a_backtest_net_of_a_favorable_drift(result, direction):
     series, window = CoinSeries(CANDLES), result.training_window
     group = list_entry_rules(direction, HOURLY)[0].group
     exit_sets = list_exit_sets(CANDLES)
@@ -158,9 +159,13 @@ def test_the_sweep_scores_the_trades_of_a_backtest(result, direction):
         rules = StrategyRules(
             direction=direction, entry_groups=[group], filters=NO_FILTERS, exits=exits
         )
-        pcts = run_backtest(rules, series, window).simulation.trade_rows["pct"]
+        backtest = run_backtest(rules, series, window)
+        trades, close = backtest.simulation.trade_rows, backtest.candles.close
+        drift_pct = 100 * np.mean(np.diff(close) / close[:-1]) * (1 if direction is LONG else -1)
+        held_hours = (trades["exit_time"] - trades["entry_time"]) / HOUR_MS
+        pcts = trades["pct"] - max(drift_pct, 0) * held_hours
         assert trade_count == len(pcts) > 0
-        assert score == pytest.approx(pcts.sum() / (pcts**2).sum() ** 0.5)
+        assert score == pytest.approx(pcts.sum() / np.sqrt(np.sum(pcts**2)))
 
 
 def test_an_injected_effect_is_ranked_first_and_significant():

@@ -248,12 +248,12 @@ def score_shifted_entries(
 
 @njit(cache=True, nogil=True)
 def score_exit_sets(
-    bars: Bars, entry_signals: BoolArray, exit_table: FloatArray
+    bars: Bars, entry_signals: BoolArray, exit_table: FloatArray, drift_pct_per_ms: float
 ) -> tuple[IntArray, FloatArray]:
     """Return the trade count and the score for each row of `ExitParameters` in `exit_table`.
 
-    The score is the sum of the returns over the root of their sum of squares. It ranks like a
-    t-statistic, but stays bounded when a few trades all end at the same take-profit.
+    The score is the sum of the returns, net of `drift_pct_per_ms`, over the root of their sum of
+    squares. It ranks like a t-statistic, but stays bounded when all trades end at one take-profit.
     """
     entry_indexes = np.flatnonzero(entry_signals)
     exit_signals = np.zeros_like(entry_signals)
@@ -264,7 +264,10 @@ def score_exit_sets(
         exits = ExitParameters(row[0], row[1], row[2], row[3], row[4])
         count, _ = simulate_bars(bars, entry_indexes, exit_signals, exits, FLAT_STATE, trades)
         trade_counts[index] = count
-        pcts = trades["pct"][:count]
-        if pcts.any():
-            scores[index] = pcts.sum() / np.sqrt((pcts * pcts).sum())
+        total = sum_of_squares = 0.0
+        for trade in trades[:count]:
+            pct = trade["pct"] - drift_pct_per_ms * (trade["exit_time"] - trade["entry_time"])
+            total, sum_of_squares = total + pct, sum_of_squares + pct**2
+        if sum_of_squares > 0:
+            scores[index] = total / np.sqrt(sum_of_squares)
     return trade_counts, scores

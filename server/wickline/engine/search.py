@@ -32,6 +32,8 @@ MIN_HISTORY_MONTHS = 6
 TRAINING_PCT = 70
 SHORTLIST_SIZE = 10
 MAX_PER_FAMILY = 2
+# Among about 20 confirmations, the luckiest raises a trigger's score by roughly this much.
+CONFIRMATION_PENALTY = 1.0
 MIN_VALIDATION_TRADES = 15
 MIN_TRAINING_TRADES = MIN_VALIDATION_TRADES * TRAINING_PCT // (100 - TRAINING_PCT)
 MAX_WIN_RATE_DROP = 15
@@ -139,10 +141,13 @@ def sweep_candidates(
     index_range = candles.find_range(*window)
     bars = create_bars(candles[index_range])
     exit_table = np.array([create_exit_parameters(direction, exits) for exits in exit_sets])
+    drift_pct_per_ms = _estimate_drift_pct(bars.close, direction) / timeframe.duration_ms
     evaluator = ConditionEvaluator(series.get_indicators)
     for group in entry_groups:
         entry_signals = evaluator.evaluate_groups([group], timeframe)[index_range]
-        yield ExitResults(*kernel.score_exit_sets(bars, entry_signals, exit_table))
+        yield ExitResults(
+            *kernel.score_exit_sets(bars, entry_signals, exit_table, drift_pct_per_ms)
+        )
 
 
 def find_rejection(training: Metrics, validation: Metrics) -> Rejection | None:
@@ -156,6 +161,15 @@ def find_rejection(training: Metrics, validation: Metrics) -> Rejection | None:
     return None
 
 
+def _estimate_drift_pct(close: FloatArray, direction: Direction) -> float:
+    """Return the gain per bar of a position opened at any time, which says nothing about a rule.
+
+    An adverse drift counts as 0, because a rule must still make a profit against it.
+    """
+    mean_return_pct = 100 * float(np.mean(close[1:] / close[:-1] - 1))
+    return max(mean_return_pct if direction is Direction.LONG else -mean_return_pct, 0.0)
+
+
 def _select_best_exits(
     entry_rule: EntryRule, exit_sets: list[Exits], results: ExitResults
 ) -> RankedCandidate | None:
@@ -163,7 +177,8 @@ def _select_best_exits(
     if len(eligible_indexes) == 0:
         return None
     best_index = eligible_indexes[results.scores[eligible_indexes].argmax()]
-    return RankedCandidate(entry_rule, exit_sets[best_index], float(results.scores[best_index]))
+    penalty = CONFIRMATION_PENALTY * (len(entry_rule.group.conditions) - 1)
+    return RankedCandidate(entry_rule, exit_sets[best_index], results.scores[best_index] - penalty)
 
 
 def _select_shortlist(candidates: list[RankedCandidate]) -> list[RankedCandidate]:
