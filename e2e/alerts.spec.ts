@@ -11,6 +11,7 @@ import {
   sendLinkCode,
   waitForDeviceCount,
 } from './support/alerts';
+import { confirmDialog, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildCondition, createStrategy } from './support/strategies';
 import {
@@ -53,10 +54,6 @@ async function goLive(page: Page, user: TestUser): Promise<string> {
   await pressButton(page, 'Go live');
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   return strategyId;
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 async function allowNotifications(page: Page, user: TestUser): Promise<void> {
@@ -137,7 +134,7 @@ test('tapping a push opens its strategy', async ({ page, user }) => {
   await pressButton(page, 'Back');
   await closeCandle(ENTRY_MOVE);
 
-  await pressButton(page, /^Notification:/);
+  await page.getByRole('button', { name: /^Notification:/ }).click();
 
   await expect(page).toHaveURL(`/live/${strategyId}`);
   await expect(page.getByRole('heading', { name: 'Breakout' })).toBeVisible();
@@ -205,7 +202,7 @@ test("after an offline sign-out, the device gets only the next user's pushes", a
   await allowNotifications(page, user);
   await context.setOffline(true);
   await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await confirmDialog(page, 'Sign out');
   await expect(page.getByLabel('Email', { exact: true })).toBeVisible();
 
   await context.setOffline(false);

@@ -45,5 +45,5 @@ test('disappears once the user allows notifications', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Allow' }));
 
-  await waitFor(() => expect(screen.queryByText(/Allow notifications/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Allow notifications/)).not.toBeOnTheScreen());
 });

@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { Switch } from 'react-native';
 
 import {
   apiMock,
   buildErrorBody,
   buildPush,
   emitServerEvent,
+  pressButton,
   renderWithProviders,
   setOnline,
 } from '@/testing';
@@ -26,10 +28,6 @@ function Settings() {
 function renderSection(channels = {}, push = {}) {
   mockChannels(channels);
   return renderWithProviders(<Settings />, { services: { push: buildPush(push) } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function setPushSwitch(value) {
@@ -74,7 +72,7 @@ test('restores the switch and shows the error when the change fails', async () =
   await setPushSwitch(false);
 
   expect(await screen.findByText('Not saved.')).toBeVisible();
-  await waitFor(() => expect(screen.getByLabelText('Push notifications').props.value).toBe(true));
+  await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
 });
 
 test('copies the link code', async () => {
@@ -110,7 +108,7 @@ test('unlinks chat after a confirmation', async () => {
   renderSection({ chat: { isLinked: true } });
 
   await pressButton('Unlink chat');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Unlink' }).at(-1));
+  await pressButton('Unlink');
 
   expect(await screen.findByText('Not linked')).toBeVisible();
 });

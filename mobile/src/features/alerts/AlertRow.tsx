@@ -7,7 +7,7 @@ import { IconBadge, Row, Tag, Text, Touchable } from '@/components';
 import { formatPrice, formatSignedPercent, formatTime } from '@/formatting';
 import { createThemedStyles, getChangeColor, spacing } from '@/theme';
 
-import { describeAlert, describeDeliveries, getDeliveryColor } from './alertText';
+import { describeAlert, describeDeliveries, describeLevels, getDeliveryColor } from './alertText';
 
 interface AlertRowProps {
   alert: Alert;
@@ -17,6 +17,7 @@ interface AlertRowProps {
 
 export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
   const styles = useStyles();
+  const levels = describeLevels(alert);
   return (
     <Touchable style={styles.row} onPress={() => onPress(alert)}>
       <IconBadge
@@ -44,6 +45,11 @@ export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
             </Text>
           )}
         </Row>
+        {levels !== '' && (
+          <Text variant="caption" color="textTertiary">
+            {levels}
+          </Text>
+        )}
         <Row wrap gap="xs">
           <Text variant="caption" color={getDeliveryColor(alert.deliveries)} style={styles.status}>
             {describeDeliveries(alert.deliveries)}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import { FlatList } from 'react-native';
 
 import { STRATEGY_ID } from '@/features/strategies/testing';
 import { apiMock, buildErrorBody, emitServerEvent, renderScreen, setOnline } from '@/testing';
@@ -42,6 +42,12 @@ test('shows every field of an exit', async () => {
   for (const text of ['02:00 · Dip in an uptrend', '146.11', '+3.80%', 'Push sent']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("shows an entry's stop and target as approximate", async () => {
+  renderAlerts([buildAlert({ stopPrice: '3079.71', targetPrice: '3403.89' })]);
+
+  expect(await screen.findByText('Stop about 3,079.71 · Target about 3,403.89')).toBeOnTheScreen();
 });
 
 test('shows the significant digits of a tiny price', async () => {
@@ -150,7 +156,7 @@ test('loads the next page at the end of the list', async () => {
   renderScreen(AlertsTab);
   await screen.findByText('ETH long entry');
 
-  fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 
   expect(await screen.findByText('SOL long entry')).toBeOnTheScreen();
 });

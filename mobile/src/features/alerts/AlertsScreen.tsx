@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import type { Alert } from '@/api/generated/types.gen';
@@ -31,8 +30,6 @@ type HistoryProps = { history: ReturnType<typeof useAlertHistory> };
 
 const NO_ALERTS: Alert[] = [];
 const ROW_HEIGHT = 80;
-// With the default, the list keeps its position and a new alert lands out of view above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function AlertsScreen() {
   const navigation = useNavigation();
@@ -64,14 +61,11 @@ export function AlertsScreen() {
 
   return (
     <Screen header={<Header title="Alerts" />} scroll={false}>
-      <FlashList
+      <FlatList
         data={items}
         renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
         onEndReached={loadOlderAlerts}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<HistoryBanners history={history} />}
         ListEmptyComponent={<EmptyHistory history={history} />}

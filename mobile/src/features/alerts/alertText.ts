@@ -1,6 +1,6 @@
 import type { Alert, AlertChannel, AlertDelivery } from '@/api/generated/types.gen';
 import { EXIT_REASON_NAMES } from '@/features/rules';
-import { formatDayHeading } from '@/formatting';
+import { formatDayHeading, formatPrice } from '@/formatting';
 import type { ColorName } from '@/theme';
 
 export type HistoryItem =
@@ -18,6 +18,15 @@ const STATUS_NAMES: Record<AlertDelivery['status'], string> = {
 export function describeAlert({ base, direction, kind, exitReason }: Alert): string {
   const title = `${base} ${direction} ${kind}`;
   return exitReason ? `${title} · ${EXIT_REASON_NAMES[exitReason].toLowerCase()}` : title;
+}
+
+/** Returns an empty string for an alert without levels. */
+export function describeLevels({ stopPrice, targetPrice }: Alert): string {
+  const levels = [
+    stopPrice && `Stop about ${formatPrice(stopPrice)}`,
+    targetPrice && `Target about ${formatPrice(targetPrice)}`,
+  ];
+  return levels.filter(Boolean).join(' · ');
 }
 
 export function describeDeliveries(deliveries: readonly AlertDelivery[]): string {

@@ -17,10 +17,9 @@ interface CoinChartProps {
 }
 
 export function ChartSkeleton() {
-  const panes = useChartPreferences((preferences) => preferences.panes);
   return (
     <SkeletonGroup label="Loading chart">
-      <Skeleton height={getChartHeight(panes)} />
+      <Skeleton height={getChartHeight()} />
     </SkeletonGroup>
   );
 }
