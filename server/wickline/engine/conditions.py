@@ -80,5 +80,7 @@ def _find_upward_crosses(left: FloatArray, right: FloatArray) -> BoolArray:
     """Return where `left` is above `right`, and was defined and not above on the prior candle."""
     is_above = is_greater(left, right)
     crosses = np.zeros(len(left), dtype=np.bool_)
-    crosses[1:] = is_above[1:] & ~is_above[:-1] & ~np.isnan(left[:-1] - right[:-1])
+    for index in range(len(left) - 1):
+        was_defined = not np.isnan(left[index] - right[index])
+        crosses[index + 1] = is_above[index + 1] & (not is_above[index]) & was_defined
     return crosses

@@ -85,6 +85,7 @@ def simulate_bars(
     """
     phase, entry_time, entry_price, extreme_price, bar_count, reason = state
     index = signal_number = trade_count = 0
+    best_prices, worst_prices = (bars.high, bars.low) if exits.sign > 0 else (bars.low, bars.high)
 
     while index < len(bars.open):
         if phase == FLAT:
@@ -104,7 +105,14 @@ def simulate_bars(
             exit_time, exit_price = bars.open_time[index], bars.open[index]
         else:
             held_count, extreme_price, reason, level = _hold_position(
-                bars, exit_signals, exits, index, entry_price, extreme_price, bar_count
+                best_prices,
+                worst_prices,
+                exit_signals,
+                exits,
+                index,
+                entry_price,
+                extreme_price,
+                bar_count,
             )
             index, bar_count = index + held_count, bar_count + held_count
             if np.isnan(level):
@@ -122,9 +130,10 @@ def simulate_bars(
     return trade_count, State(phase, entry_time, entry_price, extreme_price, bar_count, reason)
 
 
-@njit(cache=True, nogil=True, inline="always")
+@njit(cache=True, nogil=True)
 def _hold_position(
-    bars: Bars,
+    best_prices: FloatArray,
+    worst_prices: FloatArray,
     exit_signals: BoolArray,
     exits: ExitParameters,
     start: int,
@@ -138,11 +147,10 @@ def _hold_position(
     that was touched (NaN if the exit was decided at a close, or if there was none).
     """
     sign = exits.sign
-    best_prices, worst_prices = (bars.high, bars.low) if sign > 0 else (bars.low, bars.high)
     stop_level, target_level = entry_price * exits.stop_factor, entry_price * exits.target_factor
     has_trailing_stop = not np.isnan(exits.trailing_factor)
     allowed_count = exits.max_bars - bar_count
-    tested_count = int(min(len(bars.open) - start, allowed_count))
+    tested_count = int(min(len(best_prices) - start, allowed_count))
 
     for offset in range(tested_count):
         index = np.uint64(start + offset)  # Unsigned indexes compile without a wraparound check.
@@ -168,7 +176,7 @@ def _reaches_level(approach_sign: float, price: float, level: float) -> bool:
     return approach_sign * price >= level * (approach_sign - RELATIVE_TOLERANCE)
 
 
-@njit(cache=True, nogil=True, inline="always")
+@njit(cache=True, nogil=True)
 def _compute_level_fill(bars: Bars, index: int, sign: float, reason: int, level: float) -> float:
     """Return the level, or the open if the bar opened beyond it."""
     approach_sign = sign if reason == TAKE_PROFIT else -sign
