@@ -24,7 +24,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -36,5 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 48,
   },
+  action: { minWidth: 176, maxWidth: '100%' },
   message: { maxWidth: 320, marginBottom: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChartAttribution } from '@/chart/ChartAttribution';
 import { Card, ListCard, ListRow, Screen, SectionLabel, StackHeader } from '@/components';
+import { spacing } from '@/theme';
 
 const SOFTWARE_BY_LICENCE = {
   MIT: 'React, React Native, Expo, React Navigation, TanStack Query and Form, Zustand, Zod, axios, date-fns, jwt-decode, uuid, FlashList, Bottom Sheet, Reanimated, Gesture Handler, Keyboard Controller and the React Native community modules',
@@ -27,4 +28,6 @@ export function LicencesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ attribution: { paddingHorizontal: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  attribution: { paddingHorizontal: 0, paddingVertical: spacing.sm },
+});
