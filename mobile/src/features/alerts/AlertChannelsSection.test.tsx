@@ -17,6 +17,7 @@ import { buildChannels, listRequestBodies, mockChannels } from './testing';
 import { useAlertEffects } from './useAlertEffects';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.useFakeTimers();
 
 const CODE = '7KQ4-M2XD';
 
@@ -40,8 +41,6 @@ async function showLinkCode() {
   await pressButton('Link chat');
   await screen.findByText(CODE);
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('turns push off and warns that no alerts will arrive', async () => {
   apiMock.onPut('/me/push').reply(200, buildChannels({ push: { isEnabled: false } }));
@@ -78,7 +77,7 @@ test('restores the switch and shows the error when the change fails', async () =
 test('copies the link code', async () => {
   await showLinkCode();
 
-  await pressButton('Copy code');
+  fireEvent.press(screen.getByRole('button', { name: 'Copy code' }));
 
   expect(await screen.findByText('Code copied')).toBeVisible();
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(CODE);
@@ -95,7 +94,6 @@ test('replaces the code with the linked state when the bridge confirms it', asyn
 });
 
 test('offers a new code after 10 minutes', async () => {
-  jest.useFakeTimers();
   await showLinkCode();
 
   act(() => jest.advanceTimersByTime(10 * 60_000));

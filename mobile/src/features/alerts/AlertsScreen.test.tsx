@@ -9,6 +9,9 @@ import { AlertsScreen } from './AlertsScreen';
 import { buildAlert, listRequestBodies, mockChannels } from './testing';
 import { useAlertEffects } from './useAlertEffects';
 
+// FlatList renders its rows from a timer, which would fire outside act().
+jest.useFakeTimers();
+
 function AlertsTab() {
   useAlertEffects();
   return <AlertsScreen />;

@@ -46,6 +46,8 @@ export function AlertsScreen() {
   }
 
   function loadOlderAlerts() {
+    // The error banner changes the list's height, which reports the end again and would loop.
+    if (history.isFetchNextPageError) return;
     if (history.hasNextPage && !history.isFetchingNextPage) void history.fetchNextPage();
   }
 
