@@ -6,7 +6,7 @@ import { createThemedStyles, radii } from '@/theme';
 
 import type { BacktestRun } from './queries';
 
-const LOW_SAMPLE_TRADE_COUNT = 30;
+export const LOW_SAMPLE_TRADE_COUNT = 30;
 const MARKER_WIDTH = 3;
 
 function describeLowSample(tradeCount: number): string {

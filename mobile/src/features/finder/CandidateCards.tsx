@@ -4,13 +4,12 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { FinderCandidate, Metrics, StrategyRules } from '@/api/generated/types.gen';
 import { Button, Card, Icon, Row, Text } from '@/components';
 import { SignificanceBanner } from '@/features/backtests/SignificanceBanner';
+import { LOW_SAMPLE_TRADE_COUNT } from '@/features/backtests/WinRateCard';
 import { getBaseAsset } from '@/features/market/symbols';
 import { describeCondition, describeGroups, summarizeExits } from '@/features/rules';
 import { formatPercent } from '@/formatting';
 
 import { MetricsTable } from './MetricsTable';
-
-const LOW_SAMPLE_TRADE_COUNT = 30;
 
 /** Names a strategy after its coin, direction and trigger, which is its first condition. */
 function suggestName(symbol: string, rules: StrategyRules): string {
