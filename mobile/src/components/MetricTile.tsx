@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radii, spacing, type ColorName } from '@/theme';
+import { radii, spacing, useIsNarrowWindow, type ColorName } from '@/theme';
 
 import { Card } from './Card';
 import { ExplanationButton } from './ExplanationButton';
@@ -19,8 +19,7 @@ interface MetricTileProps extends PropsWithChildren {
 const NARROW_WINDOW_WIDTH = 385;
 
 export function MetricTile({ label, value, color, explanation, children }: MetricTileProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow(NARROW_WINDOW_WIDTH);
   return (
     <Card aria-label={label} style={[styles.tile, isNarrow && styles.narrowTile]}>
       <Row gap="xs" justify="space-between">

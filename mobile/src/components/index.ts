@@ -20,6 +20,7 @@ export * from './Logo';
 export * from './MetricTile';
 export * from './option';
 export * from './OptionSheet';
+export * from './PauseWhileCovered';
 export * from './ProgressBar';
 export * from './Row';
 export * from './Screen';

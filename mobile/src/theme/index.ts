@@ -3,3 +3,4 @@ export * from './colors';
 export * from './layout';
 export * from './ThemeProvider';
 export * from './typography';
+export * from './useIsNarrowWindow';

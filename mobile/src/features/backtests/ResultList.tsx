@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionLabel, usePullToRefresh } from '@/components';
+import { PauseWhileCovered, SectionLabel, usePullToRefresh } from '@/components';
 import { formatCount } from '@/formatting';
 import { spacing } from '@/theme';
 
@@ -48,15 +48,17 @@ export function ResultList({ run, onRefresh, children }: ResultListProps) {
   }
 
   return (
-    <FlashList
-      data={listTrades(run)}
-      keyExtractor={(trade) => String(trade.entryTime)}
-      renderItem={renderTrade}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
-    />
+    <PauseWhileCovered>
+      <FlashList
+        data={listTrades(run)}
+        keyExtractor={(trade) => String(trade.entryTime)}
+        renderItem={renderTrade}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+    </PauseWhileCovered>
   );
 }
 

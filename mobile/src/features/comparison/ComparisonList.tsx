@@ -5,7 +5,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ComparisonResult, ComparisonRow } from '@/api/generated/types.gen';
-import { FilterPills, IconButton, OfflineBanner, Row, SectionLabel, Text } from '@/components';
+import {
+  FilterPills,
+  IconButton,
+  OfflineBanner,
+  PauseWhileCovered,
+  Row,
+  SectionLabel,
+  Text,
+} from '@/components';
 import { useOpenCoinBacktest, type BacktestRun } from '@/features/backtests/queries';
 import { RunHeading } from '@/features/backtests/RunHeading';
 import { useCopyToCoin } from '@/features/backtests/useCopyToCoin';
@@ -74,16 +82,18 @@ export function ComparisonList({ run, result }: ComparisonListProps) {
   );
 
   return (
-    <FlashList
-      data={sortComparisonRows(result.rows, sortKey, isReversed)}
-      keyExtractor={(row) => row.symbol}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer || null}
-      // Otherwise the list would follow its first visible row to where sorting moves it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-    />
+    <PauseWhileCovered>
+      <FlashList
+        data={sortComparisonRows(result.rows, sortKey, isReversed)}
+        keyExtractor={(row) => row.symbol}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer || null}
+        // Otherwise the list would follow its first visible row to where sorting moves it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    </PauseWhileCovered>
   );
 }
 

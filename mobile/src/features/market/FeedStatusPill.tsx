@@ -2,11 +2,11 @@ import { useIsOnline, useIsSocketConnected } from '@/api';
 import type { Timeframe } from '@/api/generated/types.gen';
 import { StatusPill } from '@/components';
 import { formatDuration } from '@/formatting';
+import { useIsNarrowWindow } from '@/theme';
 
 import { useIsStale, useMarketTime } from './marketTime';
 import { useMarket } from './queries';
 import { floorTime, TIMEFRAME_DURATIONS_MS } from './timeframes';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface FeedStatusPillProps {
   timeframe: Timeframe;

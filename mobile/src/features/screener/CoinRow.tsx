@@ -10,9 +10,8 @@ import { useIsStale } from '@/features/market/marketTime';
 import { PriceColumn } from '@/features/market/PriceColumn';
 import { useAllowedTimeframes } from '@/features/market/timeframes';
 import { TrendTag } from '@/features/market/TrendTag';
-import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import { formatInteger, formatPercent, formatPrice, formatSignedPercent } from '@/formatting';
-import { createThemedStyles, getChangeColor, spacing } from '@/theme';
+import { createThemedStyles, getChangeColor, spacing, useIsNarrowWindow } from '@/theme';
 
 import { getReading } from './selectRows';
 

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Timeframe } from '@/api/generated/types.gen';
 import { FilterPills, IconButton, playHaptic, Row, SearchField } from '@/components';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
-import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowWindow } from '@/theme';
 
 import type { LabelFilter, RowFilters, SortOrder } from './selectRows';
 import { SortButton } from './SortButton';

@@ -8,6 +8,7 @@ import {
   ErrorState,
   Header,
   Logo,
+  PauseWhileCovered,
   Screen,
   Skeleton,
   SkeletonGroup,
@@ -20,7 +21,6 @@ import { MIN_TOUCH_SIZE, radii } from '@/theme';
 import { CoinList } from './CoinList';
 import { FeedNotices } from './FeedNotices';
 import { MarketTiles } from './MarketTiles';
-import { PauseWhileCovered } from './PauseWhileCovered';
 import { useScreenerRows } from './queries';
 
 export function ScreenerScreen() {

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import type { Timeframe } from '@/api/generated/types.gen';
 import { Icon, Text, Touchable } from '@/components';
-import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -13,6 +12,7 @@ import {
   MIN_TOUCH_SIZE,
   radii,
   spacing,
+  useIsNarrowWindow,
 } from '@/theme';
 
 import { ScanSheet } from './ScanSheet';

@@ -7,10 +7,9 @@ import type { ScanResult } from '@/api/generated/types.gen';
 import { Button, Card, IconButton, Row, Text } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
 import { useMarketTime } from '@/features/market/marketTime';
-import { useIsNarrowWindow } from '@/features/market/useIsNarrowWindow';
 import { buildFilterClause, type Rules } from '@/features/rules';
 import { formatAsOf, formatCount } from '@/formatting';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowWindow } from '@/theme';
 
 import type { ActiveScan } from './useScan';
 
