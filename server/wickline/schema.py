@@ -1,5 +1,6 @@
 """The base class and constrained types of every JSON document that the server reads or writes."""
 
+import re
 import unicodedata
 from decimal import Decimal
 from typing import Annotated
@@ -13,6 +14,9 @@ from pydantic import (
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+
+QUOTE_CURRENCY = "USDT"
+QUOTE_SUFFIX_PATTERN = re.compile(rf"[\s/_-]*{QUOTE_CURRENCY}$")
 
 
 class ApiModel(BaseModel):
@@ -33,6 +37,11 @@ def reject_control_characters(text: str) -> str:
     return text
 
 
+def normalize_symbol(text: str) -> str:
+    """Return `ETHUSDT` for `ethusdt`, `ETH/USDT`, `eth-usdt` and `eth`."""
+    return QUOTE_SUFFIX_PATTERN.sub("", text.upper()) + QUOTE_CURRENCY
+
+
 def format_decimal(value: Decimal) -> str:
     """Return fixed-point notation without trailing zeros; `str` would give `1E-8`."""
     return format(value.normalize(), "f")
@@ -45,7 +54,7 @@ def create_text_constraints(max_length: int) -> StringConstraints:
 # Apply after `create_text_constraints` to any text that a client supplies.
 PRINTABLE = AfterValidator(reject_control_characters)
 
-Symbol = Annotated[str, create_text_constraints(40), PRINTABLE, AfterValidator(str.upper)]
+Symbol = Annotated[str, create_text_constraints(40), PRINTABLE, AfterValidator(normalize_symbol)]
 
 FixedDecimal = Annotated[
     Decimal,

@@ -64,6 +64,11 @@ def test_name_is_trimmed_and_symbol_is_case_insensitive(client, headers):
     assert (body["name"], body["symbol"]) == ("dip_buy *v2 <b>[", "ETHUSDT")
 
 
+@pytest.mark.parametrize("symbol", ["ETH", " eth ", "eth/usdt", "ETH-USDT", "ETH / USDT"])
+def test_symbol_is_accepted_as_people_type_it(client, headers, symbol):
+    assert post_strategy(client, headers, symbol=symbol).json()["symbol"] == "ETHUSDT"
+
+
 def test_list_has_own_strategies_newest_first(client, session, user, headers):
     create_strategy(session, user, name="Older")
     create_strategy(session, create_user(session), name="Another user's")

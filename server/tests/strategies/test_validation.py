@@ -23,6 +23,7 @@ def override_exits(**values):
 
 
 MALFORMED_STRATEGIES = {
+    "invisible name": ({"name": "\u200b \ufeff"}, "name"),
     "unknown coin": ({"symbol": "NOPEUSDT"}, "symbol"),
     "NUL in the coin": ({"symbol": "ETH\x00USDT"}, "symbol"),
     "blank name": ({"name": "   "}, "name"),

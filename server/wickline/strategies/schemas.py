@@ -1,8 +1,9 @@
+import unicodedata
 from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from wickline.engine.rules import Direction, EntryGroups, Exits, MarketFilters, StrategyRules
 from wickline.engine.timeframes import Timeframe
@@ -13,10 +14,22 @@ MAX_NAME_LENGTH = 60
 MAX_VERSION = 2**31 - 1
 
 
+def reject_invisible_text(text: str) -> str:
+    """Format characters are allowed among others, because emoji and some scripts need them."""
+    if all(unicodedata.category(character) in ("Cf", "Zs") for character in text):
+        raise ValueError("must not be blank")
+    return text
+
+
+StrategyName = Annotated[
+    str, create_text_constraints(MAX_NAME_LENGTH), PRINTABLE, AfterValidator(reject_invisible_text)
+]
+
+
 class StrategyContent(StrategyRules):
     """The part of a strategy that its owner edits."""
 
-    name: Annotated[str, create_text_constraints(MAX_NAME_LENGTH), PRINTABLE]
+    name: StrategyName
     symbol: Symbol
 
 
