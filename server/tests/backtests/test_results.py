@@ -153,6 +153,16 @@ def test_strategy_shows_its_last_backtest(client, headers, strategy):
     assert summary["sparkline"][-1] == round(run["totalPct"], 2)
 
 
+def test_earlier_run_that_finishes_later_keeps_the_last_backtest(client, headers, strategy):
+    earlier_id, later_id = (post_backtest(client, headers, strategy).json()["id"] for _ in range(2))
+
+    tasks.run_backtest(later_id)
+    tasks.run_backtest(earlier_id)
+
+    summary = client.get(f"/strategies/{strategy.id}", headers=headers).json()["lastBacktest"]
+    assert summary["runId"] == later_id
+
+
 def test_run_is_done_before_its_significance_test(client, headers, strategy):
     run_id = post_backtest(client, headers, strategy).json()["id"]
     take_queued_tasks(Queue.JOBS)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import numpy as np
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from wickline.backtests.models import BacktestRun, SignificanceTest
@@ -15,7 +16,7 @@ from wickline.backtests.schemas import (
 )
 from wickline.core.clock import get_wall_time
 from wickline.core.errors import NotFoundError
-from wickline.core.jobs import JobError, ProgressReporter, submit_job
+from wickline.core.jobs import JobError, JobStatus, ProgressReporter, submit_job
 from wickline.engine.arrays import convert_to_decimal
 from wickline.engine.backtest import Backtest, EmptyWindowError, OpenTrade, Window, run_backtest
 from wickline.engine.curves import compute_hold_pct, create_equity_curve
@@ -88,7 +89,7 @@ def compute_backtest_result(
     frequencies = None
     if backtest.metrics.trades == 0:
         frequencies = count_entry_frequencies(inputs.rules, series, inputs.window, inputs.market)
-    if run.source_run_id is None:
+    if run.source_run_id is None and not _is_superseded(session, run):
         # Not in `store_backtest_result`, which holds the run's lock: deleting a strategy locks
         # the strategy and then its runs, and the reverse order would deadlock with it.
         summary = _summarize_backtest(run, backtest)
@@ -123,6 +124,17 @@ def compute_run_significance(
 
 def store_run_significance(_session: Session, test: SignificanceTest, result: Significance) -> None:
     test.result = result.model_dump(mode="json")
+
+
+def _is_superseded(session: Session, run: BacktestRun) -> bool:
+    """Runs can finish out of order, and the strategy shows the one that was submitted last."""
+    later_run = exists().where(
+        BacktestRun.strategy_id == run.strategy_id,
+        BacktestRun.source_run_id.is_(None),
+        BacktestRun.created_at > run.created_at,
+        BacktestRun.status != JobStatus.FAILED,
+    )
+    return bool(session.scalar(select(later_run)))
 
 
 def _summarize_backtest(run: BacktestRun, backtest: Backtest) -> BacktestSummary:
