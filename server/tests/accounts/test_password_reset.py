@@ -8,6 +8,8 @@ from dev.stand_ins.mail.sink import Inbox, run_smtp_sink
 from tests.factories.accounts import create_user
 from wickline.accounts.models import PasswordReset, PushPlatform, PushToken
 from wickline.accounts.passwords import hash_password
+from wickline.accounts.tokens import InvalidSessionError
+from wickline.alerts.channels import store_push_token
 from wickline.core.clock import get_wall_time
 
 NEW_PASSWORD = "a new password"
@@ -90,6 +92,13 @@ def test_a_reset_removes_push_tokens_and_the_chat_link(client, session, user, co
     session.refresh(user)
     assert user.chat_id is None
     assert session.scalars(select(PushToken)).all() == []
+
+
+def test_a_request_authenticated_before_a_reset_registers_no_device(client, session, user, code):
+    reset_password(client, user, code)
+
+    with pytest.raises(InvalidSessionError):
+        store_push_token(session, user, token="device-1", platform=PushPlatform.IOS)
 
 
 def test_an_account_without_a_password_gets_the_same_answer_and_no_mail(client, session, inbox):

@@ -1,4 +1,5 @@
 import time
+from base64 import urlsafe_b64encode
 
 import pytest
 from fastapi import APIRouter, Request
@@ -103,6 +104,16 @@ def test_a_replayed_id_token_is_refused(client, create_id_token):
 @pytest.mark.parametrize("id_token", ["text", "a.b.c", "é.é.é"])
 def test_a_malformed_id_token_is_refused(client, id_token):
     assert log_in(client, id_token).status_code == 401
+
+
+@pytest.mark.parametrize(
+    "header",
+    ["[]", "1", '{"alg": []}', '{"alg": "RS256", "kid": []}', '{"alg": "RS256", "crit": 1}'],
+)
+def test_an_id_token_with_a_malformed_header_is_refused(client, header):
+    encoded_header = urlsafe_b64encode(header.encode()).decode().rstrip("=")
+
+    assert log_in(client, f"{encoded_header}.e30.e30").status_code == 401
 
 
 def test_an_unreachable_provider_is_reported(client, create_id_token, override_settings):

@@ -45,6 +45,11 @@ class User(Base):
     def limits(self) -> PlanLimits:
         return PLAN_LIMITS[self.plan]
 
+    def clear_chat_link(self) -> None:
+        self.chat_id = None
+        self.chat_link_code_hash = None
+        self.chat_link_expires_at = None
+
 
 class PushPlatform(StrEnum):
     IOS = "ios"

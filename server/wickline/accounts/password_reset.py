@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from wickline.accounts.codes import generate_code, hash_code
 from wickline.accounts.models import PasswordReset, PushToken, User
 from wickline.accounts.passwords import hash_password
-from wickline.accounts.service import disconnect_sockets, find_password_user
+from wickline.accounts.service import disconnect_sockets, find_password_user, lock_user
 from wickline.adapters.mail import send_mail
 from wickline.core.clock import get_wall_time
 from wickline.core.errors import InvalidFieldError, UnavailableError
@@ -64,15 +64,16 @@ def consume_reset_code(session: Session, user: User, code: str) -> bool:
 def revoke_access(session: Session, user: User) -> None:
     """End every JWT, socket, push token and chat link of `user`."""
     user.token_version += 1
-    user.chat_id = None
-    user.chat_link_code_hash = None
-    user.chat_link_expires_at = None
+    user.clear_chat_link()
     session.execute(delete(PushToken).where(PushToken.user_id == user.id))
     disconnect_sockets(session, user)
 
 
 def reset_password(session: Session, *, email: str, code: str, password: str) -> User:
     user = find_password_user(session, email)
+    if user is not None:
+        # The reload also shows a chat that was linked since the row was read.
+        lock_user(session, user)
     if user is None or not consume_reset_code(session, user, code):
         raise InvalidFieldError("code", "This code is wrong or has expired.")
     user.password_hash = hash_password(password)

@@ -117,8 +117,8 @@ def get_account(user: CurrentUser) -> Account:
 
 
 @router.put("/me/disclaimer")
-def accept_disclaimer(user: CurrentUser) -> Account:
-    service.accept_disclaimer(user)
+def accept_disclaimer(user: CurrentUser, session: DatabaseSession) -> Account:
+    service.accept_disclaimer(session, user)
     return Account.model_validate(user)
 
 

@@ -38,13 +38,16 @@ def authenticate_password(session: Session, *, email: str, password: str) -> Use
 def lock_user(session: Session, user: User) -> None:
     """Reload `user` and hold its row until commit, to serialize checks of the plan's limits."""
     session.flush()
+    token_version = user.token_version
     # FOR NO KEY UPDATE doesn't block inserts of rows that reference the user.
     locked = session.get(User, user.id, with_for_update={"key_share": True}, populate_existing=True)
-    if locked is None:
+    # A request that waited for a password reset must not restore what the reset revoked.
+    if locked is None or locked.token_version != token_version:
         raise InvalidSessionError
 
 
-def accept_disclaimer(user: User) -> None:
+def accept_disclaimer(session: Session, user: User) -> None:
+    lock_user(session, user)
     user.disclaimer_accepted_at = user.disclaimer_accepted_at or get_wall_time()
 
 

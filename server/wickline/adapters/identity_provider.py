@@ -54,7 +54,8 @@ class IdentityProvider:
                 token.claims, token.header, required_claims, {"client_id": self.client_id}
             )
             claims.validate(leeway=CLOCK_LEEWAY_SECONDS)
-        except (JoseError, ValueError) as error:
+        # joserfc raises TypeError for a header parameter of the wrong JSON type.
+        except (JoseError, TypeError, ValueError) as error:
             raise InvalidIdTokenError(type(error).__name__) from None
         if claims.get("email_verified") is not True:
             raise InvalidIdTokenError("email_verified is not true")
