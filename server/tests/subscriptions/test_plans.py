@@ -73,6 +73,17 @@ def test_a_refresh_during_a_store_outage_is_reported(client, store, user):
     assert refresh_entitlements(client, user).json()["code"] == "store_unavailable"
 
 
+def test_a_store_failure_is_logged_without_the_url(
+    client, user, store_url, override_settings, caplog
+):
+    override_settings(store_entitlements_url=f"{store_url}/secret-path")
+
+    refresh_entitlements(client, user)
+
+    [message] = [record.message for record in caplog.records if record.name.startswith("wickline")]
+    assert message == f"Could not read the entitlements of user {user.id}: HTTP 404"
+
+
 def test_an_expired_plan_ends_without_the_app(session, expired_user):
     recheck_plans()
 

@@ -5,6 +5,7 @@ from uuid import UUID
 import httpx2
 from pydantic import AwareDatetime, ValidationError
 
+from wickline.adapters.request_errors import describe_request_error
 from wickline.core.settings import get_settings
 from wickline.schema import ApiModel
 
@@ -38,4 +39,4 @@ def fetch_entitlements(user_id: UUID) -> list[Entitlement]:
         content = response.raise_for_status().content
         return EntitlementsResponse.model_validate_json(content).entitlements
     except (httpx2.HTTPError, ValidationError) as error:
-        raise StoreUnavailableError(str(error)) from error
+        raise StoreUnavailableError(describe_request_error(error)) from None
