@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.engine import START_MS, create_candles, generate_candles, remove_candles
 from wickline.engine.candles import resample_candles
-from wickline.engine.timeframes import HOUR_MS, Timeframe, list_closing_timeframes, subtract_months
+from wickline.engine.timeframes import HOUR_MS, Timeframe, subtract_months
 
 ROWS = [(10, 14, 9, 11), (11, 13, 7, 12)]
 
@@ -49,10 +49,6 @@ def test_4h_candles_stay_aligned_across_six_missing_hours():
     open_time = resample_candles(candles, Timeframe.FOUR_HOURS).open_time
 
     assert ((open_time - START_MS) / HOUR_MS).tolist() == [0, 8, 12]
-
-
-def test_a_timeframe_closes_only_on_its_boundaries():
-    assert list_closing_timeframes(START_MS + HOUR_MS) == ["30m", "1h"]
 
 
 @pytest.mark.parametrize(

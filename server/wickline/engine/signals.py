@@ -5,8 +5,7 @@ from typing import NamedTuple
 from wickline.engine.arrays import BoolArray
 from wickline.engine.conditions import ConditionEvaluator
 from wickline.engine.filters import MarketHistory, evaluate_filters
-from wickline.engine.rules import ConditionGroup, Direction, MarketFilters, StrategyRules
-from wickline.engine.timeframes import Timeframe
+from wickline.engine.rules import StrategyRules
 
 
 class Signals(NamedTuple):
@@ -19,32 +18,12 @@ class Signals(NamedTuple):
         return Signals(self.entry[index_range], self.exit[index_range])
 
 
-def compute_entry_signals(
-    *,
-    entry_groups: list[ConditionGroup],
-    filters: MarketFilters,
-    direction: Direction,
-    timeframe: Timeframe,
-    evaluator: ConditionEvaluator,
-    market: MarketHistory,
-) -> BoolArray:
-    signals = evaluator.evaluate_groups(entry_groups, timeframe)
-    close_time = evaluator.get_indicators(timeframe).close_time
-    for passes in evaluate_filters(filters, direction, market, close_time).values():
-        signals &= passes
-    return signals
-
-
 def compute_signals(
     rules: StrategyRules, evaluator: ConditionEvaluator, market: MarketHistory
 ) -> Signals:
     timeframe = rules.timeframe
-    entry_signals = compute_entry_signals(
-        entry_groups=rules.entry_groups,
-        filters=rules.filters,
-        direction=rules.direction,
-        timeframe=timeframe,
-        evaluator=evaluator,
-        market=market,
-    )
+    entry_signals = evaluator.evaluate_groups(rules.entry_groups, timeframe)
+    close_time = evaluator.get_indicators(timeframe).close_time
+    for passes in evaluate_filters(rules.filters, rules.direction, market, close_time).values():
+        entry_signals &= passes
     return Signals(entry_signals, evaluator.evaluate_groups(rules.exits.conditions, timeframe))

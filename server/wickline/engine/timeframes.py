@@ -34,11 +34,6 @@ def floor_time(time_ms: int, timeframe: Timeframe) -> int:
     return time_ms - time_ms % timeframe.duration_ms
 
 
-def list_closing_timeframes(close_time_ms: int) -> list[Timeframe]:
-    """Return the timeframes with a candle that closes at `close_time_ms`, shortest first."""
-    return [timeframe for timeframe in Timeframe if close_time_ms % timeframe.duration_ms == 0]
-
-
 def subtract_months(time_ms: int, months: int) -> int:
     """Return the same time of day `months` calendar months earlier, clamped to that month's end."""
     moment = datetime.fromtimestamp(time_ms / 1000, UTC)
