@@ -40,7 +40,7 @@ test('coin with a tiny price', async ({ page, user }) => {
 
 test('coin too young for EMA 200', async ({ page, user }) => {
   await signIn(page, user, '/coins/KITEUSDT?timeframe=4h');
-  await page.getByText(/needs 200 candles/).scrollIntoViewIfNeeded();
+  await page.getByText(/Needs 200 candles/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'coin-detail-young');
 });
 

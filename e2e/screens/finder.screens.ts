@@ -15,7 +15,8 @@ async function showJob(page: Page, job: FinderJobResponse): Promise<void> {
 
 test('finder form', async ({ page, context, user }) => {
   await signIn(page, user, '/finder?symbol=KITEUSDT');
-  await expect(page.getByText(/No searches yet/)).toBeVisible();
+  await expect(page.getByText(/3 searches left/)).toBeVisible();
+  await expect(page.getByText('Recent searches')).toBeHidden();
   await captureScreen(page, 'finder-empty');
 
   await page.getByRole('button', { name: 'Start search' }).click();

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radii.md,
   },
-  narrowTile: { paddingHorizontal: spacing.sm },
+  narrowTile: { paddingHorizontal: 6 },
   label: { letterSpacing: 0.2 },
   narrowLabel: { letterSpacing: 0, textTransform: 'none' },
 });

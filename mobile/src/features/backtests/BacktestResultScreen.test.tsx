@@ -69,7 +69,7 @@ describe('a finished run', () => {
     [0.18, false, 12.4, 'Could be luck: random entry times did this well in 18% of tries.'],
     [0.052, false, 12.4, /^Could be luck: .* 5\.2% of tries/],
     [0.012, true, 12.4, /^Beat random timing: .* 1\.2% of tries/],
-    [0.012, false, -3, /^Could be luck: the rules made no profit/],
+    [0.012, false, -3, 'No profit: random entry times did at least as well in 1.2% of tries.'],
   ])('words a p-value of %f (%s, %f%%)', async (pValue, isSignificant, totalPct, sentence) => {
     await renderRun({ significance: { pValue, isSignificant }, totalPct });
 

@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useIsOnline } from '@/api';
 import { Banner, OfflineBanner, Screen, StackHeader, StatusPill } from '@/components';
+import { JobFailure } from '@/features/jobs/JobFailure';
+import { JobProgress } from '@/features/jobs/JobProgress';
 import { formatCount } from '@/formatting';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { JobFailure } from './JobFailure';
-import { JobProgress } from './JobProgress';
 import { PeriodPicker } from './PeriodPicker';
 import { useBacktestRun, useOpenCoinBacktest, useStartBacktest, type BacktestRun } from './queries';
 import { ResultActions } from './ResultActions';
@@ -72,7 +72,7 @@ function RunScreen({ run, query }: { run: BacktestRun; query: UseQueryResult<Bac
       footer={<ResultActions run={run} onRunAgain={runAgain} isStarting={isStarting} />}
     >
       <ResultList run={run} onRefresh={query.refetch}>
-        <OfflineBanner message="You're offline. This is the saved result; testing again and going live need a connection." />
+        <OfflineBanner message="You're offline. Testing again and going live need a connection." />
         <RunHeading run={run} />
         {run.isOutdated && (
           <Banner tone="warning" message="Outdated: the strategy was edited after this backtest." />

@@ -75,7 +75,7 @@ export function ResultSummary({ run }: { run: BacktestRun }) {
           <ListRow
             icon={ChartColumn}
             title="Test on all coins"
-            subtitle="Do these rules work elsewhere too?"
+            subtitle="Do the rules work elsewhere?"
             onPress={() => navigation.navigate('Comparison', { runId: run.id })}
           />
         )}

@@ -4,7 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import type { EquityPoint } from '@/api/generated/types.gen';
 import { Card, ExplanationButton, Row, Text } from '@/components';
 import { getBaseAsset } from '@/features/market/symbols';
-import { formatDate, formatSignedPercent, formatTime } from '@/formatting';
+import { formatFullDateTime, formatSignedPercent } from '@/formatting';
 import { getChangeColor, useTheme } from '@/theme';
 
 import { EquityCurve, HOLD_DASH_PATTERN } from './EquityCurve';
@@ -21,9 +21,7 @@ export function ReturnCard({ run }: { run: BacktestRun }) {
     <Card aria-label="Total return">
       <Row justify="space-between">
         <Text variant="label">
-          {touchedPoint
-            ? `${formatDate(touchedPoint.time)} ${formatTime(touchedPoint.time)}`
-            : 'Total return'}
+          {touchedPoint ? formatFullDateTime(touchedPoint.time) : 'Total return'}
         </Text>
         <ExplanationButton title="Return and drawdown">
           {`Total return is what the strategy made or lost over the whole period, after fees, including a position that is still open. The dashed line is what buying ${base} at the start and holding it would have made. Touch the curve to read any day.\n\nDrawdown is the curve's deepest fall from a peak: the worst loss you would have had to sit through.`}

@@ -15,7 +15,7 @@ interface RunHeadingProps {
 export function RunHeading({ run, subject }: RunHeadingProps) {
   return (
     <View style={styles.heading}>
-      <Row justify="space-between">
+      <Row justify="space-between" align="flex-start">
         <Text role="heading" variant="subheading">
           {run.strategyName}
         </Text>

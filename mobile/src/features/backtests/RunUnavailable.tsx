@@ -2,28 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 
-import { EmptyState, ErrorState, Row, Skeleton, SkeletonGroup } from '@/components';
-import { radii } from '@/theme';
+import { isNotFoundError } from '@/api';
+import { EmptyState, ErrorState } from '@/components';
+import { ResultSkeleton } from '@/features/jobs/ResultSkeleton';
 
-import { isNotFoundError, type BacktestRun } from './queries';
+import type { BacktestRun } from './queries';
 
 /** Returns the run, even a cached one, unless the server says that it no longer exists. */
 export function getAvailableRun(query: UseQueryResult<BacktestRun>): BacktestRun | undefined {
   return isNotFoundError(query.error) ? undefined : query.data;
-}
-
-export function ResultSkeleton({ label }: { label: string }) {
-  return (
-    <SkeletonGroup label={label}>
-      <Skeleton height={210} radius={radii.lg} />
-      <Row justify="space-between">
-        {[0, 1, 2].map((index) => (
-          <Skeleton key={index} width="31%" height={64} radius={radii.md} />
-        ))}
-      </Row>
-      <Skeleton height={110} radius={radii.lg} />
-    </SkeletonGroup>
-  );
 }
 
 /** The loading, error or deleted state of a screen whose run is not available. */

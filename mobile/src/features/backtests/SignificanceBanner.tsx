@@ -18,7 +18,7 @@ function describeSignificance({ pValue, isSignificant }: Significance, totalPct:
     return `Beat random timing: random entry times did this well in only ${share} of tries.`;
   }
   if (totalPct <= 0) {
-    return `Could be luck: the rules made no profit, and random entry times did at least as well in ${share} of tries.`;
+    return `No profit: random entry times did at least as well in ${share} of tries.`;
   }
   return `Could be luck: random entry times did this well in ${share} of tries.`;
 }

@@ -6,7 +6,7 @@ import { ErrorState, MetricTile, Row, Skeleton, SkeletonGroup, Text } from '@/co
 import { getBaseAsset } from '@/features/market/symbols';
 import { useAllowedTimeframes } from '@/features/market/timeframes';
 import { EXIT_REASON_NAMES } from '@/features/rules';
-import { formatDate, formatPrice, formatSignedPercent, formatTime } from '@/formatting';
+import { formatFullDateTime, formatPrice, formatSignedPercent } from '@/formatting';
 import { getChangeColor, spacing } from '@/theme';
 
 import { createTradeChartLayout, type TradeSource } from './tradeChart';
@@ -33,7 +33,7 @@ function FillTile({ label, price, time }: { label: string; price: string; time?:
     <MetricTile label={label} value={formatPrice(price)}>
       {time !== undefined && (
         <Text variant="caption" color="textTertiary">
-          {`${formatDate(time)} ${formatTime(time)}`}
+          {formatFullDateTime(time)}
         </Text>
       )}
     </MetricTile>

@@ -1,14 +1,8 @@
-import { isSameYear } from 'date-fns';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { Row, Text, Touchable } from '@/components';
 import { EXIT_REASON_NAMES } from '@/features/rules';
-import {
-  formatDate,
-  formatDateTime,
-  formatPrice,
-  formatSignedPercent,
-  formatTime,
-} from '@/formatting';
+import { formatDateTime, formatFullDateTime, formatPrice, formatSignedPercent } from '@/formatting';
 import { createThemedStyles, getChangeColor, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { ListedTrade } from './trades';
@@ -23,7 +17,7 @@ interface TradeRowProps {
 function formatTradeTimes({ entryTime, exit }: ListedTrade, endTime: number): string {
   const entry = isSameYear(entryTime, endTime)
     ? formatDateTime(entryTime)
-    : `${formatDate(entryTime)} ${formatTime(entryTime)}`;
+    : formatFullDateTime(entryTime);
   return exit ? `${entry} – ${formatDateTime(exit.time)}` : `Since ${entry}`;
 }
 

@@ -5,8 +5,8 @@ import { formatCount, formatPercent } from '@/formatting';
 import { createThemedStyles, radii } from '@/theme';
 
 import type { BacktestRun } from './queries';
+import { LOW_SAMPLE_TRADE_COUNT } from './trades';
 
-export const LOW_SAMPLE_TRADE_COUNT = 30;
 const MARKER_WIDTH = 3;
 
 function describeLowSample(tradeCount: number): string {

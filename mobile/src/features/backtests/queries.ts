@@ -7,12 +7,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { ApiError, getErrorMessage, isLimitError, requestData, useServerEvent } from '@/api';
+import { requestData, useServerEvent } from '@/api';
 import type { BacktestRequest, BacktestRunResponse } from '@/api/generated/types.gen';
 import { zBacktestRunResponse } from '@/api/generated/zod.gen';
-import { showToast } from '@/components';
-
-import { isUnfinished, JOB_POLL_INTERVAL_MS } from './jobStatus';
+import { showRequestError } from '@/components';
+import { isUnfinished, JOB_POLL_INTERVAL_MS } from '@/features/jobs/jobStatus';
 
 export type BacktestRun = BacktestRunResponse;
 
@@ -25,10 +24,6 @@ type RunMutation<Request> = UseMutationResult<BacktestRun, Error, Request>;
 
 function getRunQueryKey(runId: string) {
   return ['backtests', runId] as const;
-}
-
-export function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
 }
 
 /** Polls until both the run and its significance test have finished. */
@@ -59,9 +54,7 @@ function useRunMutation<Request>(
       queryClient.setQueryData(getRunQueryKey(run.id), run);
       navigation.navigate('BacktestResult', { runId: run.id });
     },
-    onError(error) {
-      if (!isLimitError(error)) showToast(getErrorMessage(error), 'negative');
-    },
+    onError: showRequestError,
   });
 }
 

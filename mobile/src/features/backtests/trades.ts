@@ -2,6 +2,9 @@ import type { BacktestTrade, ExitReason } from '@/api/generated/types.gen';
 
 import type { BacktestRun } from './queries';
 
+/** A result with fewer trades gets a warning. */
+export const LOW_SAMPLE_TRADE_COUNT = 30;
+
 /** A closed trade, or the open position, which has no `exit`. */
 export interface ListedTrade {
   entryTime: number;

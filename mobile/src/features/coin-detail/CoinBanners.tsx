@@ -1,9 +1,10 @@
 import { useIsOnline } from '@/api';
 import type { CoinSummary, Timeframe } from '@/api/generated/types.gen';
-import { Banner, OfflineBanner, ProgressBar } from '@/components';
-import { usePricesUpdatedAt } from '@/features/market/livePrices';
+import { Banner } from '@/components';
+import { ProgressCard } from '@/features/jobs/ProgressCard';
 import { useIsStale } from '@/features/market/marketTime';
-import { formatAsOf, formatPercent } from '@/formatting';
+import { OfflinePricesBanner } from '@/features/market/OfflinePricesBanner';
+import { formatAsOf } from '@/formatting';
 
 interface CoinBannersProps {
   coin: CoinSummary;
@@ -19,20 +20,18 @@ export function CoinBanners({ coin, timeframe, updatedAt, isOutdated }: CoinBann
   const isOnline = useIsOnline();
   const isStale = useIsStale(coin.lastCloseTime, timeframe);
 
-  if (!isOnline) return <OfflinePricesBanner updatedAt={updatedAt} />;
+  if (!isOnline) return <OfflinePricesBanner cachedAt={updatedAt} />;
   if (!coin.active) {
     const message = `${coin.base} is no longer traded on the exchange. These are its last candles.`;
     return <Banner tone="warning" message={message} />;
   }
   if (!coin.historyReady) {
-    const progress = formatPercent(coin.backfillProgress * 100, 0);
     return (
-      <>
-        <Banner
-          message={`Still loading ${coin.base}'s history: ${progress}. Until it's done, values may change slightly, and backtests and searches wait.`}
-        />
-        <ProgressBar fraction={coin.backfillProgress} label="History loaded" />
-      </>
+      <ProgressCard
+        title={`Loading ${coin.base}'s history`}
+        fraction={coin.backfillProgress}
+        note="Until it's done, values may change slightly, and backtests and searches wait."
+      />
     );
   }
   if (isStale && !isOutdated && coin.lastCloseTime) {
@@ -40,9 +39,4 @@ export function CoinBanners({ coin, timeframe, updatedAt, isOutdated }: CoinBann
     return <Banner tone="warning" message={message} />;
   }
   return null;
-}
-
-function OfflinePricesBanner({ updatedAt }: { updatedAt: number }) {
-  const asOf = formatAsOf(usePricesUpdatedAt(updatedAt));
-  return <OfflineBanner message={`You're offline. Showing prices as of ${asOf}.`} />;
 }

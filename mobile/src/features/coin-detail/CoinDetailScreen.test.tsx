@@ -56,7 +56,7 @@ test('says that a neutral coin has checks that disagree', async () => {
 
 test("lists an indicator's state, with a lesson behind it", async () => {
   renderCoinDetail({ candles: buildCandles(200, { rsi: 28 }) });
-  expect(await screen.findByText('RSI 28.0 – oversold')).toBeVisible();
+  expect(await screen.findByLabelText('RSI 28.0 – oversold')).toBeVisible();
 
   fireEvent.press(screen.getByRole('button', { name: 'About RSI' }));
 
@@ -66,7 +66,7 @@ test("lists an indicator's state, with a lesson behind it", async () => {
 test('says why a coin with 120 candles has no EMA 200', async () => {
   renderCoinDetail({ candles: buildCandles(120, { ema200: null }) });
 
-  expect(await screen.findByText('EMA 200 – needs 200 candles, has 120 so far')).toBeVisible();
+  expect(await screen.findByLabelText('EMA 200 – needs 200 candles, has 120 so far')).toBeVisible();
 });
 
 test('loads the candles of the chosen timeframe', async () => {
@@ -139,7 +139,9 @@ test('keeps the chart offline, with the time of its prices', async () => {
 test('shows the progress while the history is loading', async () => {
   renderCoinDetail({ coin: buildCoin({ historyReady: false, backfillProgress: 0.4 }) });
 
-  expect(await screen.findByText(/Still loading ETH's history: 40%/)).toBeVisible();
+  expect(await screen.findByLabelText("Loading ETH's history")).toHaveAccessibilityValue({
+    now: 40,
+  });
 });
 
 test('warns when the candles have stopped', async () => {

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { ApiError } from '@/api';
+import { hasErrorCode } from '@/api';
 import {
   EmptyState,
   ErrorState,
@@ -103,7 +103,7 @@ interface MissingCoinProps {
 }
 
 function MissingCoin({ error, onRetry, onLeave }: MissingCoinProps) {
-  if (error instanceof ApiError && error.code === 'unknown_coin') {
+  if (hasErrorCode(error, 'unknown_coin')) {
     return (
       <EmptyState
         icon={SearchX}

@@ -1,20 +1,28 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CoinSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components';
 import { useLivePrice } from '@/features/market/livePrices';
 import { formatPrice, formatSignedPercent } from '@/formatting';
-import { getChangeColor } from '@/theme';
+import { getChangeColor, useIsNarrowWindow } from '@/theme';
 
 /** A component of its own, so that a price tick re-renders nothing else. */
 export function CoinPrice({ coin }: { coin: CoinSummary }) {
   const { lastPrice, change24hPct } = useLivePrice(coin);
+  const isNarrow = useIsNarrowWindow();
   return (
     <View accessible>
-      <Text variant="dataDisplay">{formatPrice(lastPrice)}</Text>
+      <Text variant="dataDisplay" style={isNarrow && styles.narrowPrice}>
+        {formatPrice(lastPrice)}
+      </Text>
       <Text variant="dataSmall" color={getChangeColor(change24hPct)}>
         {`${formatSignedPercent(change24hPct)} 24h`}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the timeframe switch on the same row.
+  narrowPrice: { fontSize: 22, lineHeight: 28 },
+});

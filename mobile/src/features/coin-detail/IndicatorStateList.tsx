@@ -4,7 +4,7 @@ import type { ChartCandle } from '@/api/generated/types.gen';
 import { ExplanationButton, ListCard, Row, SectionLabel, Text } from '@/components';
 import { TIMEFRAME_DURATIONS_MS } from '@/features/market/timeframes';
 import { formatIndicatorValue, INDICATORS } from '@/features/rules';
-import { formatAsOf } from '@/formatting';
+import { formatAsOf, MISSING_VALUE } from '@/formatting';
 import { spacing } from '@/theme';
 
 import { listIndicatorStates, type IndicatorState } from './indicatorStates';
@@ -28,20 +28,26 @@ export function IndicatorStateList({ candle, candleCount }: IndicatorStateListPr
   );
 }
 
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function IndicatorStateRow(props: IndicatorState & { candle: ChartCandle }) {
   const { name, value, state, color, lessons, candle } = props;
+  const spokenText = `${value === null ? name : `${name} ${value}`} – ${state}`;
   return (
-    <Row gap="lg" justify="space-between" style={styles.row}>
-      <Text color={color}>
-        <Text variant="bodyStrong">{name}</Text>
-        {value !== null && (
-          <>
-            {' '}
-            <Text variant="data">{value}</Text>
-          </>
-        )}
-        {` – ${state}`}
-      </Text>
+    <Row gap="lg" style={styles.row}>
+      <Row accessible role="group" aria-label={spokenText} style={styles.fill}>
+        <View style={styles.fill}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color={color}>
+            {capitalizeText(state)}
+          </Text>
+        </View>
+        <Text variant="data" color={value === null ? 'textTertiary' : 'textPrimary'}>
+          {value ?? MISSING_VALUE}
+        </Text>
+      </Row>
       <ExplanationButton title={name}>
         {lessons.map((indicator) => (
           <View key={indicator} style={styles.lesson}>
@@ -60,6 +66,7 @@ function IndicatorStateRow(props: IndicatorState & { candle: ChartCandle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 46, paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.sm },
+  fill: { flex: 1 },
   lesson: { gap: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 
 import type { Timeframe } from '@/api/generated/types.gen';
 import { Button } from '@/components';
+import { useIsNarrowWindow } from '@/theme';
 
 const BUILD_LABEL = 'Build strategy on this coin';
 // In a narrower window the full label would push its button onto a second row, over the chart.
@@ -10,7 +10,7 @@ const MIN_FULL_LABEL_WIDTH = 390;
 
 export function StrategyButtons({ symbol, timeframe }: { symbol: string; timeframe: Timeframe }) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow(MIN_FULL_LABEL_WIDTH);
   return (
     <>
       <Button
@@ -21,7 +21,7 @@ export function StrategyButtons({ symbol, timeframe }: { symbol: string; timefra
       />
       <Button
         grow
-        label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Build strategy' : BUILD_LABEL}
+        label={isNarrow ? 'Build strategy' : BUILD_LABEL}
         aria-label={BUILD_LABEL}
         onPress={() => navigation.navigate('StrategyEditor', { symbol })}
       />

@@ -53,7 +53,7 @@ export function CoinResultRow({ row, isOwnCoin, isOpening, onOpen, onCopy }: Coi
           </Text>
         </Row>
         {row.period.isPartial && (
-          <Text variant="caption" color="warning">
+          <Text variant="caption" color="textSecondary">
             {`Only ${formatPeriod(row.period)}`}
           </Text>
         )}

@@ -24,7 +24,7 @@ export function ComparisonOverview({ run, result }: ComparisonOverviewProps) {
         <Row justify="space-between">
           <Text variant="label">Profitable on</Text>
           <ExplanationButton title="Testing on all coins">
-            {`The same rules ran over the same period on every coin. Rules that work only on ${base} probably fit its past by chance. "Beat hold" counts the coins where the rules did better than buying and holding. The median is the middle result: half of the coins did better, and half worse.`}
+            {`The same rules ran over the same period on every coin. Rules that work only on ${base} probably fit its past by chance. "Beat hold" counts the coins where the rules did better than buying and holding. The median is the middle result: half of the coins did better, and half worse.\n\nThe list holds today's top coins. Those that collapsed or were delisted are missing, so buying looks better than it was.`}
           </ExplanationButton>
         </Row>
         <Text variant="dataDisplay">
@@ -55,7 +55,7 @@ export function ComparisonOverview({ run, result }: ComparisonOverviewProps) {
       )}
       <Banner
         tone="warning"
-        message={`Coins move together, so these are not ${coinCount} independent tests. And today's top coins are survivors: those that collapsed or were delisted are missing, which flatters buying.`}
+        message={`Coins move together, so these are not ${coinCount} independent tests. Only survivors are listed, which flatters buying.`}
       />
     </>
   );

@@ -1,15 +1,12 @@
 import type { ComponentProps } from 'react';
 
 import { ErrorState, Screen, StackHeader, StatusPill } from '@/components';
-import { JobFailure } from '@/features/backtests/JobFailure';
-import { JobProgress } from '@/features/backtests/JobProgress';
+import { JobFailure } from '@/features/jobs/JobFailure';
+import { JobProgress } from '@/features/jobs/JobProgress';
 import { useBacktestRun, type BacktestRun } from '@/features/backtests/queries';
 import { RunHeading } from '@/features/backtests/RunHeading';
-import {
-  getAvailableRun,
-  ResultSkeleton,
-  RunUnavailable,
-} from '@/features/backtests/RunUnavailable';
+import { getAvailableRun, RunUnavailable } from '@/features/backtests/RunUnavailable';
+import { ResultSkeleton } from '@/features/jobs/ResultSkeleton';
 import { formatCount } from '@/formatting';
 import type { RootScreenProps } from '@/navigation/routes';
 

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { requestData } from '@/api';
 import type { ComparisonResponse } from '@/api/generated/types.gen';
 import { zComparisonResponse } from '@/api/generated/zod.gen';
-import { isUnfinished, JOB_POLL_INTERVAL_MS } from '@/features/backtests/jobStatus';
+import { isUnfinished, JOB_POLL_INTERVAL_MS } from '@/features/jobs/jobStatus';
 
 export interface ComparisonQuery {
   query: UseQueryResult<ComparisonResponse>;

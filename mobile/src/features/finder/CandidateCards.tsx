@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 
 import type { FinderCandidate, Metrics, StrategyRules } from '@/api/generated/types.gen';
-import { Button, Card, Icon, Row, Text } from '@/components';
+import { Button, Card, Icon, Row, Tag, Text } from '@/components';
 import { SignificanceBanner } from '@/features/backtests/SignificanceBanner';
-import { LOW_SAMPLE_TRADE_COUNT } from '@/features/backtests/WinRateCard';
+import { LOW_SAMPLE_TRADE_COUNT } from '@/features/backtests/trades';
 import { getBaseAsset } from '@/features/market/symbols';
 import { describeCondition, describeGroups, summarizeExits } from '@/features/rules';
 import { formatPercent } from '@/formatting';
@@ -18,10 +18,15 @@ function suggestName(symbol: string, rules: StrategyRules): string {
   return trigger ? `${prefix}: ${describeCondition(trigger)}` : prefix;
 }
 
-function describeRisk({ trades, ciLow, ciHigh, maxDrawdownPct }: Metrics): string {
-  const range = `${formatPercent(ciLow, 0)} – ${formatPercent(ciHigh, 0)}`;
-  const text = `On unseen candles the worst drawdown was ${formatPercent(maxDrawdownPct)}, and the win rate's 95% confidence range is ${range}.`;
-  return trades < LOW_SAMPLE_TRADE_COUNT ? `${text} Low sample: only ${trades} trades.` : text;
+function UnseenConfidence({ metrics }: { metrics: Metrics }) {
+  return (
+    <Text variant="caption" color="textTertiary">
+      {'Unseen win rate, 95% range '}
+      <Text variant="dataSmall" color="textSecondary">
+        {`${formatPercent(metrics.ciLow, 0)} – ${formatPercent(metrics.ciHigh, 0)}`}
+      </Text>
+    </Text>
+  );
 }
 
 export function AcceptedCard({
@@ -38,13 +43,14 @@ export function AcceptedCard({
   return (
     <Card aria-label={`Accepted: ${entryText}`}>
       <Text variant="bodyStrong">{entryText}</Text>
-      <Text variant="dataSmall" color="textTertiary">
-        {summarizeExits(rules.exits)}
-      </Text>
+      <Row wrap justify="space-between">
+        <Text variant="dataSmall" color="textTertiary">
+          {summarizeExits(rules.exits)}
+        </Text>
+        {validation.trades < LOW_SAMPLE_TRADE_COUNT && <Tag label="Low sample" tone="warning" />}
+      </Row>
       <MetricsTable candidate={candidate} />
-      <Text variant="caption" color="textTertiary">
-        {describeRisk(validation)}
-      </Text>
+      <UnseenConfidence metrics={validation} />
       {significance && (
         <SignificanceBanner significance={significance} totalPct={validation.totalPct} />
       )}

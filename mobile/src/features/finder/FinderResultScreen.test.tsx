@@ -49,9 +49,12 @@ test('shows an accepted candidate in words, with both periods and its significan
   expect(screen.getByText('1h RSI crosses above 30')).toBeOnTheScreen();
   expect(screen.getByText('TP 6% · SL 3% · 48 bars')).toBeOnTheScreen();
   expect(
-    screen.getByLabelText('Training: 118 trades, win rate 48%, return +61.3%'),
+    screen.getByLabelText('Training: 118 trades, win rate 48%, drawdown 8.1%, return +61.3%'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Unseen: 47 trades, win rate 45%, return +14.8%')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Unseen: 47 trades, win rate 45%, drawdown 8.1%, return +14.8%'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Unseen win rate, 95% range 31% – 59%')).toBeOnTheScreen();
   expect(screen.getByText(/Could be luck/)).toBeOnTheScreen();
   expect(screen.queryByText(/Low sample/)).toBeNull();
 });

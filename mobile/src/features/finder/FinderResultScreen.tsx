@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 
+import { isNotFoundError } from '@/api';
 import type { FinderJobResponse } from '@/api/generated/types.gen';
 import { Banner, EmptyState, ErrorState, OfflineBanner, Screen, Text } from '@/components';
-import { JobFailure } from '@/features/backtests/JobFailure';
-import { JobProgress } from '@/features/backtests/JobProgress';
-import { isNotFoundError } from '@/features/backtests/queries';
-import { ResultSkeleton } from '@/features/backtests/RunUnavailable';
+import { JobFailure } from '@/features/jobs/JobFailure';
+import { JobProgress } from '@/features/jobs/JobProgress';
+import { ResultSkeleton } from '@/features/jobs/ResultSkeleton';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { summarizeSearch } from './describeSearch';
@@ -69,9 +69,9 @@ function FailedSearch({ job }: { job: FinderJobResponse }) {
   const { startSearch, errorMessage } = useStartSearch();
   return (
     <>
-      <Banner message="A failed search doesn't count toward your monthly searches." />
       <JobFailure title="The search failed" reason={job.error} onRetry={() => startSearch(job)} />
       {errorMessage && <Banner tone="negative" message={errorMessage} />}
+      <Banner message="A failed search doesn't count toward your monthly searches." />
     </>
   );
 }

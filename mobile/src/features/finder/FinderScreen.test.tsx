@@ -36,7 +36,13 @@ test('shows the remaining searches and when they reset', async () => {
 
   expect(screen.getByText('2 of 3 left')).toBeOnTheScreen();
   expect(screen.getByText(/2 searches left this month. Resets on \d Feb/)).toBeOnTheScreen();
-  expect(screen.getByText(/No searches yet/)).toBeOnTheScreen();
+});
+
+test('explains the method in place of an empty list of searches', async () => {
+  await renderFinder();
+
+  expect(screen.getByRole('heading', { name: 'How it works' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Recent searches' })).toBeNull();
 });
 
 test('shows no reset date on an unlimited plan', async () => {

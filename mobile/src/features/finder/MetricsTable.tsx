@@ -1,53 +1,81 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { FinderCandidate, Metrics } from '@/api/generated/types.gen';
-import { Row, Text } from '@/components';
+import { Text } from '@/components';
 import { formatCount, formatInteger, formatPercent, formatSignedPercent } from '@/formatting';
-import { getChangeColor, spacing } from '@/theme';
+import { getChangeColor, spacing, type ColorName } from '@/theme';
+
+interface Column {
+  heading: string;
+  flex: number;
+  formatValue: (metrics: Metrics) => string;
+  getColor?: (metrics: Metrics) => ColorName;
+}
+
+const COLUMNS: Column[] = [
+  { heading: 'Trades', flex: 4.2, formatValue: ({ trades }) => formatInteger(trades) },
+  { heading: 'Win', flex: 3.3, formatValue: ({ winRate }) => formatPercent(winRate, 0) },
+  {
+    heading: 'Drawdown',
+    flex: 6,
+    formatValue: ({ maxDrawdownPct }) => formatSignedPercent(-maxDrawdownPct, 1),
+  },
+  {
+    heading: 'Return',
+    flex: 6.5,
+    formatValue: ({ totalPct }) => formatSignedPercent(totalPct, 1),
+    getColor: ({ totalPct }) => getChangeColor(totalPct),
+  },
+];
+
+function describeMetrics(period: string, metrics: Metrics): string {
+  const figures = [
+    formatCount(metrics.trades, 'trade'),
+    `win rate ${formatPercent(metrics.winRate, 0)}`,
+    `drawdown ${formatPercent(metrics.maxDrawdownPct)}`,
+    `return ${formatSignedPercent(metrics.totalPct, 1)}`,
+  ];
+  return `${period}: ${figures.join(', ')}`;
+}
 
 function MetricsRow({ period, metrics }: { period: string; metrics: Metrics }) {
-  const winRate = formatPercent(metrics.winRate, 0);
-  const totalReturn = formatSignedPercent(metrics.totalPct, 1);
-  const spokenText = `${period}: ${formatCount(metrics.trades, 'trade')}, win rate ${winRate}, return ${totalReturn}`;
   return (
-    <Row accessible role="group" aria-label={spokenText} gap="xs">
-      <Text variant="caption" color="textSecondary" style={styles.wideCell}>
+    <View accessible role="group" aria-label={describeMetrics(period, metrics)} style={styles.row}>
+      <Text variant="caption" color="textSecondary" style={styles.period}>
         {period}
       </Text>
-      <Text variant="dataSmall" align="right" style={styles.cell}>
-        {formatInteger(metrics.trades)}
-      </Text>
-      <Text variant="dataSmall" align="right" style={styles.cell}>
-        {winRate}
-      </Text>
-      <Text
-        variant="dataSmall"
-        align="right"
-        color={getChangeColor(metrics.totalPct)}
-        style={styles.wideCell}
-      >
-        {totalReturn}
-      </Text>
-    </Row>
+      {COLUMNS.map(({ heading, flex, formatValue, getColor }) => (
+        <Text
+          key={heading}
+          variant="dataSmall"
+          align="right"
+          color={getColor?.(metrics)}
+          style={{ flex }}
+        >
+          {formatValue(metrics)}
+        </Text>
+      ))}
+    </View>
   );
 }
 
 export function MetricsTable({ candidate }: { candidate: FinderCandidate }) {
-  const headingProps = { variant: 'dataSmall', color: 'textTertiary', align: 'right' } as const;
   return (
     <View style={styles.table}>
-      <Row aria-hidden gap="xs">
-        <View style={styles.wideCell} />
-        <Text {...headingProps} style={styles.cell}>
-          Trades
-        </Text>
-        <Text {...headingProps} style={styles.cell}>
-          Win
-        </Text>
-        <Text {...headingProps} style={styles.wideCell}>
-          Return
-        </Text>
-      </Row>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.period} />
+        {COLUMNS.map(({ heading, flex }) => (
+          <Text
+            key={heading}
+            variant="dataTiny"
+            color="textTertiary"
+            align="right"
+            style={{ flex }}
+          >
+            {heading}
+          </Text>
+        ))}
+      </View>
       <MetricsRow period="Training" metrics={candidate.train} />
       <MetricsRow period="Unseen" metrics={candidate.validation} />
     </View>
@@ -56,6 +84,6 @@ export function MetricsTable({ candidate }: { candidate: FinderCandidate }) {
 
 const styles = StyleSheet.create({
   table: { gap: spacing.xs },
-  cell: { flex: 3 },
-  wideCell: { flex: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  period: { flex: 5 },
 });

@@ -26,7 +26,7 @@ export function QuotaNotice() {
     );
   }
   return (
-    <Text variant="caption" color="textTertiary" align="center">
+    <Text variant="caption" color="textTertiary">
       {formatCount(quota.remaining, 'search', 'searches')} left this month. {resetText}
     </Text>
   );

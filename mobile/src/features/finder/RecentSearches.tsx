@@ -2,11 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { FinderJobListItem } from '@/api/generated/types.gen';
-import { Card, ErrorState, ListCard, ListRow, SkeletonList, Tag, Text } from '@/components';
+import { ErrorState, ListCard, ListRow, SectionLabel, SkeletonList, Tag } from '@/components';
 
 import { describeJobDetails, describeOutcome, summarizeSearch } from './describeSearch';
 
-export function RecentSearches({ query }: { query: UseQueryResult<FinderJobListItem[]> }) {
+interface RecentSearchesProps {
+  query: UseQueryResult<FinderJobListItem[]>;
+}
+
+export function RecentSearches({ query }: RecentSearchesProps) {
+  if (query.data?.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>Recent searches</SectionLabel>
+      <SearchList query={query} />
+    </>
+  );
+}
+
+function SearchList({ query }: RecentSearchesProps) {
   const navigation = useNavigation();
   const { data: jobs, error, refetch } = query;
 
@@ -14,15 +28,6 @@ export function RecentSearches({ query }: { query: UseQueryResult<FinderJobListI
     return <ErrorState title="Couldn't load your searches" error={error} onRetry={refetch} />;
   }
   if (!jobs) return <SkeletonList rowCount={2} label="Loading your searches" />;
-  if (jobs.length === 0) {
-    return (
-      <Card>
-        <Text color="textSecondary">
-          No searches yet. Start one above, and its results will stay here.
-        </Text>
-      </Card>
-    );
-  }
   return (
     <ListCard>
       {jobs.map((job) => (

@@ -1,47 +1,32 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '@/api';
-import { Banner, Button, Card, Field, SegmentedControl, SelectField } from '@/components';
+import type { CoinSummary } from '@/api/generated/types.gen';
+import { Banner, Card, Field, SegmentedControl, SelectField } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
-import { useCoins } from '@/features/market/queries';
 import { formatPair } from '@/features/market/symbols';
-import { DEFAULT_TIMEFRAME, useAllowedTimeframe } from '@/features/market/timeframes';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
-import { DEFAULT_SYMBOL, DIRECTION_OPTIONS } from '@/features/rules';
+import { DIRECTION_OPTIONS } from '@/features/rules';
 import { formatPercent } from '@/formatting';
 import { spacing } from '@/theme';
 
-import type { Search } from './describeSearch';
 import { QuotaNotice } from './QuotaNotice';
-import { useStartSearch } from './useStartSearch';
+import type { SearchFormState } from './useSearchForm';
 
-export function SearchForm({ initialSearch }: { initialSearch?: Partial<Search> }) {
-  const [search, setSearch] = useState<Search>({
-    symbol: initialSearch?.symbol ?? DEFAULT_SYMBOL,
-    direction: 'long',
-    timeframe: initialSearch?.timeframe ?? DEFAULT_TIMEFRAME,
-  });
+function describeBackfill({ base, backfillProgress }: CoinSummary): string {
+  const progress = formatPercent(100 * backfillProgress, 0);
+  return `${base} history is still loading (${progress}). You can search once it's complete.`;
+}
+
+export function SearchForm({ form }: { form: SearchFormState }) {
   const [isPickingCoin, setIsPickingCoin] = useState(false);
-  const timeframe = useAllowedTimeframe(search.timeframe);
-  const isOnline = useIsOnline();
-  const { startSearch, isStarting, errorMessage, clearError } = useStartSearch();
-  const coin = useCoins().data?.find(({ symbol }) => symbol === search.symbol);
-  const loadingHint =
-    coin && !coin.historyReady
-      ? `${coin.base} history is still loading (${formatPercent(100 * coin.backfillProgress, 0)}). You can search once it's complete.`
-      : undefined;
-
-  function changeSearch(changes: Partial<Search>): void {
-    setSearch({ ...search, ...changes });
-    if (errorMessage) clearError();
-  }
-
+  const { search, changeSearch, backfillingCoin, errorMessage } = form;
   return (
-    <Card style={{ gap: spacing.md }}>
+    <Card style={styles.card}>
       <SelectField
         label="Coin"
         value={formatPair(search.symbol)}
-        hint={loadingHint}
+        hint={backfillingCoin && describeBackfill(backfillingCoin)}
         onPress={() => setIsPickingCoin(true)}
       />
       <Field label="Direction">
@@ -54,17 +39,11 @@ export function SearchForm({ initialSearch }: { initialSearch?: Partial<Search> 
       </Field>
       <Field label="Timeframe">
         <TimeframeSwitch
-          value={timeframe}
-          onChange={(value) => changeSearch({ timeframe: value })}
+          value={search.timeframe}
+          onChange={(timeframe) => changeSearch({ timeframe })}
         />
       </Field>
       {errorMessage && <Banner tone="negative" message={errorMessage} />}
-      <Button
-        label="Start search"
-        onPress={() => startSearch({ ...search, timeframe })}
-        isLoading={isStarting}
-        disabled={!isOnline || loadingHint !== undefined}
-      />
       <QuotaNotice />
       <CoinPickerSheet
         isOpen={isPickingCoin}
@@ -75,3 +54,5 @@ export function SearchForm({ initialSearch }: { initialSearch?: Partial<Search> 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { FinderSummary } from '@/api/generated/types.gen';
 import { Card, Row, Text } from '@/components';
+import { SampleDataTag } from '@/features/market/SampleDataTag';
 import { formatDate, formatInteger } from '@/formatting';
 import { createThemedStyles, radii } from '@/theme';
 
@@ -11,11 +12,16 @@ export function SplitCard({ search, summary }: { search: Search; summary: Finder
   const styles = useStyles();
   return (
     <Card>
-      <Row justify="space-between" wrap>
-        <Text variant="dataStrong">{summarizeSearch(search)}</Text>
-        <Text variant="caption" color="textTertiary">
-          {formatInteger(summary.testedCount)} rules tested
-        </Text>
+      <Row justify="space-between" align="flex-start" wrap>
+        <View>
+          <Text role="heading" variant="dataStrong">
+            {summarizeSearch(search)}
+          </Text>
+          <Text variant="caption" color="textTertiary">
+            {formatInteger(summary.testedCount)} rules tested
+          </Text>
+        </View>
+        <SampleDataTag />
       </Row>
       <View aria-hidden style={styles.bar}>
         <View style={styles.training} />

@@ -29,5 +29,6 @@ export function describeJobDetails({ createdAt, summary }: FinderJobListItem): s
   const time = formatDateTime(createdAt);
   if (!summary?.acceptedCount) return time;
   const { significantCount } = summary;
-  return `${time} · ${significantCount > 0 ? `${significantCount} beat random timing` : 'Could be luck'}`;
+  const verdict = significantCount > 0 ? `${significantCount} beat random timing` : 'Could be luck';
+  return `${time} · ${verdict}`;
 }

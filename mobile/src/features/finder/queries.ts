@@ -15,7 +15,7 @@ import type {
   FinderQuota,
 } from '@/api/generated/types.gen';
 import { zFinderJobResponse, zFinderQuota, zListFinderJobsResponse } from '@/api/generated/zod.gen';
-import { isUnfinished, JOB_POLL_INTERVAL_MS } from '@/features/backtests/jobStatus';
+import { isUnfinished, JOB_POLL_INTERVAL_MS } from '@/features/jobs/jobStatus';
 
 const LIST_POLL_INTERVAL_MS = 2000;
 
