@@ -3,7 +3,7 @@ from sqlalchemy import exists, select
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.alerts import create_alerts, create_device
-from tests.factories.backtests import build_active_rules, complete_backtest, post_backtest
+from tests.factories.backtests import complete_backtest, create_active_rules, post_backtest
 from tests.factories.finder import create_finder_job
 from tests.factories.market import create_coin
 from tests.factories.strategies import create_strategy
@@ -29,7 +29,7 @@ USER_TABLE_NAMES = set(metadata.tables) - MARKET_TABLE_NAMES
 @pytest.fixture
 def strategy(session, user):
     create_coin(session)
-    return create_strategy(session, user, rules=build_active_rules())
+    return create_strategy(session, user, rules=create_active_rules())
 
 
 def list_filled_user_tables(session):

@@ -13,7 +13,7 @@ from schemathesis.specs.openapi.checks import (
 from dev.paths import SERVER_DIRECTORY
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.alerts import create_alerts
-from tests.factories.backtests import build_active_rules, complete_backtest
+from tests.factories.backtests import complete_backtest, create_active_rules
 from tests.factories.finder import create_finder_job
 from tests.factories.market import create_coin, create_market_state
 from tests.factories.strategies import create_live_strategy
@@ -43,7 +43,7 @@ def existing_values(client, session, user):
     create_coin(session)
     create_market_state(session)
     create_alerts(session, user)
-    strategy = create_live_strategy(session, user, rules=build_active_rules())
+    strategy = create_live_strategy(session, user, rules=create_active_rules())
     return {
         "symbol": "ETHUSDT",
         "strategy_id": str(strategy.id),

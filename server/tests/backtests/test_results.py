@@ -2,8 +2,9 @@ import pytest
 from sqlalchemy import select, update
 
 from tests.factories.backtests import (
-    build_active_rules,
+    ACTIVE_EXITS,
     complete_backtest,
+    create_active_rules,
     post_backtest,
     read_backtest,
 )
@@ -13,13 +14,8 @@ from tests.factories.market import (
     create_coin,
     create_market_state,
 )
-from tests.factories.strategies import (
-    build_condition,
-    build_groups,
-    build_rules,
-    build_strategy_body,
-    create_strategy,
-)
+from tests.factories.rules import BTC_FILTER, create_condition, create_rules
+from tests.factories.strategies import build_strategy_body, create_strategy
 from tests.support.queue import run_queued_tasks, take_queued_tasks
 from wickline.backtests import tasks
 from wickline.backtests.models import BacktestRun
@@ -30,8 +26,10 @@ from wickline.engine.labels import Trend
 from wickline.engine.timeframes import DAY_MS, HOUR_MS
 
 CANDLES_PER_DAY = 48
-BREAKOUT_ENTRY = build_groups([build_condition("close", comparator="crossesAbove", operand=100)])
-ALWAYS_TRUE = build_condition("close", comparator="gt", operand=0)
+BREAKOUT_RULES = create_rules(
+    create_condition("close", "crossesAbove", 100), take_profit_pct=4, stop_loss_pct=2
+)
+ALWAYS_TRUE = create_condition("close", "gt", 0)
 
 
 def repeat_as_hours(rows):
@@ -42,12 +40,12 @@ def repeat_as_hours(rows):
 @pytest.fixture
 def strategy(session, user):
     create_coin(session, candle_count=45 * CANDLES_PER_DAY)
-    return create_strategy(session, user, rules=build_active_rules())
+    return create_strategy(session, user, rules=create_active_rules())
 
 
 def test_result_holds_the_closed_trade_and_its_metrics(client, session, user, headers):
     create_coin(session, candles=repeat_as_hours([99, 101, (100, 105, 100, 104), 104]))
-    strategy = create_strategy(session, user, rules=build_rules(entryGroups=BREAKOUT_ENTRY))
+    strategy = create_strategy(session, user, rules=BREAKOUT_RULES)
 
     run = complete_backtest(client, headers, strategy)
 
@@ -71,7 +69,7 @@ def test_result_holds_the_closed_trade_and_its_metrics(client, session, user, he
 
 def test_open_position_is_listed_apart_and_counts_in_the_total(client, session, user, headers):
     create_coin(session, candles=repeat_as_hours([99, 101, (100, 102, 100, 102)]))
-    strategy = create_strategy(session, user, rules=build_rules(entryGroups=BREAKOUT_ENTRY))
+    strategy = create_strategy(session, user, rules=BREAKOUT_RULES)
 
     run = complete_backtest(client, headers, strategy)
 
@@ -82,7 +80,7 @@ def test_open_position_is_listed_apart_and_counts_in_the_total(client, session, 
 
 def test_tiny_prices_keep_their_digits(client, session, user, headers):
     create_coin(session, candles=[0.00000271] * 8)
-    rules = build_active_rules(entryGroups=build_groups([ALWAYS_TRUE]))
+    rules = create_rules(ALWAYS_TRUE, **ACTIVE_EXITS)
 
     run = complete_backtest(client, headers, create_strategy(session, user, rules=rules))
 
@@ -125,7 +123,7 @@ def test_run_keeps_the_rules_and_period_of_its_submission(client, session, heade
     expected = complete_backtest(client, headers, strategy)
     run_id = post_backtest(client, headers, strategy).json()["id"]
 
-    strategy.set_rules("ETHUSDT", build_active_rules(direction="short"))
+    strategy.set_rules("ETHUSDT", create_active_rules(direction="short"))
     close_candles(session, "ETHUSDT", [150] * 8)
     run_queued_tasks(Queue.JOBS)
 
@@ -179,17 +177,16 @@ def test_entries_that_precede_every_rise_beat_random_timing(client, session, use
     for quiet_hour_count in range(5, 30):
         hours += [99] * quiet_hour_count + [101, (101, 110, 101, 110)]
     create_coin(session, candles=repeat_as_hours(hours))
-    rules = build_rules(entryGroups=BREAKOUT_ENTRY)
 
-    run = complete_backtest(client, headers, create_strategy(session, user, rules=rules))
+    run = complete_backtest(client, headers, create_strategy(session, user, rules=BREAKOUT_RULES))
 
     assert (run["significanceStatus"], run["significance"]["isSignificant"]) == ("done", True)
 
 
 def test_run_without_trades_shows_how_often_each_condition_held(client, session, user, headers):
     create_coin(session, candle_count=200)
-    never_true = build_condition("ema200", comparator="gt", operand=0)
-    rules = build_active_rules(entryGroups=build_groups([ALWAYS_TRUE, never_true]))
+    never_true = create_condition("ema200", "gt", 0)
+    rules = create_rules(ALWAYS_TRUE, never_true, **ACTIVE_EXITS)
 
     run = complete_backtest(client, headers, create_strategy(session, user, rules=rules))
 
@@ -206,10 +203,7 @@ def test_market_filter_uses_the_stored_state(client, session, user, headers, btc
     create_coin(session)
     for index in range(10):
         create_market_state(session, DEFAULT_END_TIME - index * 4 * HOUR_MS, btc_trend=btc_trend)
-    rules = build_active_rules(
-        entryGroups=build_groups([ALWAYS_TRUE]),
-        filters={"btcAgree": True, "sentiment": "any", "breadth": False},
-    )
+    rules = create_rules(ALWAYS_TRUE, filters=BTC_FILTER, **ACTIVE_EXITS)
 
     run = complete_backtest(client, headers, create_strategy(session, user, rules=rules))
 

@@ -3,8 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.accounts import build_auth_headers, create_user
-from tests.factories.backtests import build_active_rules, complete_backtest, post_backtest
+from tests.factories.backtests import complete_backtest, create_active_rules, post_backtest
 from tests.factories.market import create_coin, set_feed_state
+from tests.factories.rules import BTC_FILTER
 from tests.factories.strategies import create_strategy
 from wickline.plans.limits import Plan
 
@@ -48,7 +49,7 @@ def test_months_beyond_the_plan_are_a_plan_limit(client, session, plan, months):
 
 def test_30m_strategy_needs_platinum(client, session, user, headers):
     create_coin(session)
-    strategy = create_strategy(session, user, rules=build_active_rules("30m"))
+    strategy = create_strategy(session, user, rules=create_active_rules("30m"))
 
     response = post_backtest(client, headers, strategy)
 
@@ -99,7 +100,7 @@ def test_unavailable_coin_is_refused_with_the_reason(
 def test_market_filter_is_refused_until_the_market_history_is_ready(client, session, user, headers):
     create_coin(session)
     set_feed_state(session, history_ready=False)
-    rules = build_active_rules(filters={"btcAgree": True, "sentiment": "any", "breadth": False})
+    rules = create_active_rules(filters=BTC_FILTER)
 
     response = post_backtest(client, headers, create_strategy(session, user, rules=rules))
 

@@ -5,13 +5,14 @@ from sqlalchemy import update
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.backtests import (
-    build_active_rules,
     complete_backtest,
+    create_active_rules,
     post_backtest,
     read_backtest,
 )
 from tests.factories.market import DEFAULT_END_TIME, close_candles, create_coin, set_feed_state
-from tests.factories.strategies import build_condition, build_groups, create_strategy
+from tests.factories.rules import create_condition
+from tests.factories.strategies import create_strategy
 from tests.support.queue import run_queued_tasks
 from wickline.comparisons.models import Comparison
 from wickline.core.jobs import JobStatus
@@ -26,7 +27,7 @@ SYMBOLS = ["BTCUSDT", "ETHUSDT", "SOLUSDT", "XRPUSDT"]
 def strategy(session, user):
     for seed, symbol in enumerate(SYMBOLS):
         create_coin(session, symbol, seed=seed, candle_count=400)
-    return create_strategy(session, user, rules=build_active_rules())
+    return create_strategy(session, user, rules=create_active_rules())
 
 
 @pytest.fixture
@@ -61,7 +62,7 @@ def test_each_row_equals_its_single_backtest(client, session, user, headers, run
 
     assert sorted(row["symbol"] for row in rows) == SYMBOLS
     for row in rows:
-        strategy = create_strategy(session, user, row["symbol"], build_active_rules())
+        strategy = create_strategy(session, user, row["symbol"], create_active_rules())
         assert row["trades"] > 0
         assert_row_equals_run(row, complete_backtest(client, headers, strategy))
 
@@ -83,7 +84,7 @@ def test_summary_describes_the_rows(client, headers, run):
 
 
 def test_comparison_uses_the_rules_and_period_of_the_run(client, session, headers, strategy, run):
-    strategy.set_rules("ETHUSDT", build_active_rules(direction="short"))
+    strategy.set_rules("ETHUSDT", create_active_rules(direction="short"))
     for symbol in SYMBOLS:
         close_candles(session, symbol, [150] * 8)
 
@@ -135,13 +136,13 @@ def test_value_on_one_coins_scale_prevents_the_comparison(
     client, session, user, headers, indicator, operand, is_comparable
 ):
     create_coin(session)
-    condition = build_condition(indicator, comparator="gt", operand=operand)
-    rules = build_active_rules(exits={"conditions": build_groups([condition])})
+    condition = create_condition(indicator, "gt", operand)
+    rules = create_active_rules(exit_conditions=[condition])
     run = complete_backtest(client, headers, create_strategy(session, user, rules=rules))
 
     response = post_comparison(client, headers, run)
 
-    assert run["coinSpecificConditions"] == ([] if is_comparable else [condition])
+    assert run["coinSpecificConditions"] == ([] if is_comparable else [condition.model_dump()])
     assert response.json().get("code") == (None if is_comparable else "coin_specific_rules")
 
 
@@ -186,7 +187,7 @@ def test_comparison_follows_the_plan_after_a_downgrade(client, session, months, 
     create_coin(session)
     user = create_user(session, plan=Plan.PLATINUM)
     headers = build_auth_headers(user)
-    strategy = create_strategy(session, user, rules=build_active_rules(timeframe))
+    strategy = create_strategy(session, user, rules=create_active_rules(timeframe))
     run = complete_backtest(client, headers, strategy, months=months)
     user.plan = Plan.FREE
     session.commit()

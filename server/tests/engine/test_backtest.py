@@ -3,15 +3,8 @@ import random
 import numpy as np
 import pytest
 
-from tests.factories.engine import (
-    START_MS,
-    create_condition,
-    create_flat_candles,
-    create_rules,
-    generate_candles,
-    generate_rules,
-    scale_prices,
-)
+from tests.factories.engine import START_MS, create_flat_candles, generate_candles, scale_prices
+from tests.factories.rules import create_condition, create_rules, generate_rules
 from wickline.engine.backtest import EmptyWindowError, Window, run_backtest
 from wickline.engine.curves import compute_hold_pct, create_equity_curve
 from wickline.engine.filters import EMPTY_MARKET_HISTORY

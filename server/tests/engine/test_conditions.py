@@ -3,7 +3,8 @@ import random
 import numpy as np
 import pytest
 
-from tests.factories.engine import START_MS, create_condition, generate_candles, generate_rules
+from tests.factories.engine import START_MS, generate_candles
+from tests.factories.rules import create_condition, generate_rules
 from wickline.engine.conditions import ConditionEvaluator
 from wickline.engine.filters import EMPTY_MARKET_HISTORY
 from wickline.engine.indicators import restore_indicator_series

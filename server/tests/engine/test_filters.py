@@ -1,7 +1,8 @@
 import numpy as np
 import pytest
 
-from tests.factories.engine import START_MS, create_condition, create_rules, generate_candles
+from tests.factories.engine import START_MS, generate_candles
+from tests.factories.rules import create_condition, create_rules
 from wickline.engine.conditions import ConditionEvaluator
 from wickline.engine.filters import (
     EMPTY_MARKET_HISTORY,

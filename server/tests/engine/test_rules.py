@@ -1,7 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
-from tests.factories.engine import create_condition, create_rules
+from tests.factories.rules import create_condition, create_rules
 from wickline.engine.rules import StrategyRules
 
 CONDITION = {"indicator": "rsi", "timeframe": "4h", "comparator": "lt", "operand": {"value": 30}}

@@ -4,13 +4,13 @@ import numpy as np
 import pytest
 
 from tests.factories.engine import (
-    create_condition,
     create_flat_candles,
     create_metrics,
     generate_candles,
     inject_volume_effect,
     scale_prices,
 )
+from tests.factories.rules import create_condition
 from wickline.engine.backtest import run_backtest
 from wickline.engine.candidates import Family, list_entry_rules, list_exit_sets
 from wickline.engine.candles import concatenate_candles

@@ -1,12 +1,7 @@
 import numpy as np
 
-from tests.factories.engine import (
-    START_MS,
-    create_condition,
-    create_flat_candles,
-    create_rules,
-    generate_candles,
-)
+from tests.factories.engine import START_MS, create_flat_candles, generate_candles
+from tests.factories.rules import create_condition, create_rules
 from wickline.engine.backtest import Window, run_backtest
 from wickline.engine.series import CoinSeries
 from wickline.engine.significance import (

@@ -1,15 +1,16 @@
 """Submits backtests through the API and runs their jobs in the test's own process."""
 
-from tests.factories.strategies import build_condition, build_groups, build_rules
+from tests.factories.rules import create_condition, create_rules
 from tests.support.queue import run_queued_tasks
 from wickline.core.queue import Queue
 
+ACTIVE_EXITS = {"take_profit_pct": 1, "stop_loss_pct": 1, "max_bars": 6}
 
-def build_active_rules(timeframe="1h", **overrides):
-    """Return rules that trade often on any random walk."""
-    entry = build_condition("rsi", timeframe, "crossesAbove", 50)
-    exits = {"conditions": [], "takeProfitPct": 1, "stopLossPct": 1, "maxBars": 6}
-    return build_rules(**{"entryGroups": build_groups([entry]), "exits": exits} | overrides)
+
+def create_active_rules(timeframe="1h", **options):
+    """Return rules that trade often on any random walk. `options` are those of `create_rules`."""
+    entry = create_condition("rsi", "crossesAbove", 50, timeframe)
+    return create_rules(entry, **ACTIVE_EXITS, **options)
 
 
 def post_backtest(client, headers, strategy, **body):

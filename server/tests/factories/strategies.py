@@ -31,9 +31,12 @@ def build_rules(**overrides):
     return StrategyRules.model_validate(build_strategy_body(**overrides))
 
 
-def create_strategy(session, user, symbol="ETHUSDT", rules=None, **values):
+DEFAULT_RULES = StrategyRules.model_validate(build_strategy_body())
+
+
+def create_strategy(session, user, symbol="ETHUSDT", rules=DEFAULT_RULES, **values):
     strategy = Strategy(**{"user_id": user.id, "name": "Oversold dip"} | values)
-    strategy.set_rules(symbol, rules or build_rules())
+    strategy.set_rules(symbol, rules)
     session.add(strategy)
     session.commit()
     return strategy

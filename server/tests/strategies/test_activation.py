@@ -4,14 +4,8 @@ import pytest
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.market import DEFAULT_END_TIME, create_coin, set_market_time
-from tests.factories.strategies import (
-    build_condition,
-    build_groups,
-    build_rules,
-    build_strategy_body,
-    create_live_strategy,
-    create_strategy,
-)
+from tests.factories.rules import create_condition, create_rules
+from tests.factories.strategies import build_strategy_body, create_live_strategy, create_strategy
 from wickline.engine.simulation import FLAT_POSITION, ExitReason, Position, PositionPhase
 from wickline.engine.timeframes import HOUR_MS, MINUTE_MS
 from wickline.plans.limits import Plan
@@ -21,8 +15,8 @@ from wickline.strategies.models import PauseReason, Strategy, StrategyStatus
 OPEN_POSITION = Position(PositionPhase.OPEN, DEFAULT_END_TIME, 100.0, 104.0, 3)
 
 
-def build_timeframe_rules(timeframe):
-    return build_rules(entryGroups=build_groups([build_condition(timeframe=timeframe)]))
+def create_timeframe_rules(timeframe):
+    return create_rules(create_condition("rsi", "lt", 30, timeframe), stop_loss_pct=2)
 
 
 def post_action(client, headers, strategy, action):
@@ -43,7 +37,7 @@ def list_pause_reasons(strategies):
 def test_going_live_starts_flat_from_the_next_close(
     client, session, user, headers, timeframe, elapsed_hours
 ):
-    strategy = create_strategy(session, user, rules=build_timeframe_rules(timeframe))
+    strategy = create_strategy(session, user, rules=create_timeframe_rules(timeframe))
     market_time = DEFAULT_END_TIME + 95 * MINUTE_MS
     set_market_time(session, market_time)
 
@@ -174,7 +168,7 @@ def test_downgrade_pauses_the_newest_strategies(session):
 def test_downgrade_pauses_30m_strategies_before_counting(session):
     user = create_user(session, plan=Plan.PLATINUM)
     strategies = [
-        create_live_strategy(session, user, rules=build_timeframe_rules(timeframe))
+        create_live_strategy(session, user, rules=create_timeframe_rules(timeframe))
         for timeframe in ("30m", "1h", "4h", "1h")
     ]
 
@@ -186,7 +180,7 @@ def test_downgrade_pauses_30m_strategies_before_counting(session):
 
 def test_downgrade_ignores_other_users(session):
     platinum_user = create_user(session, plan=Plan.PLATINUM)
-    rules = build_timeframe_rules("30m")
+    rules = create_timeframe_rules("30m")
     strategies = [create_live_strategy(session, platinum_user, rules=rules) for _ in range(3)]
 
     change_plan(session, create_user(session, plan=Plan.PRO), Plan.FREE)
@@ -205,7 +199,7 @@ def test_upgrade_resumes_nothing(session):
 
 
 def test_30m_strategy_cannot_go_live_below_platinum(client, session, user, headers):
-    strategy = create_strategy(session, user, rules=build_timeframe_rules("30m"))
+    strategy = create_strategy(session, user, rules=create_timeframe_rules("30m"))
 
     response = post_action(client, headers, strategy, "live")
 
@@ -213,7 +207,7 @@ def test_30m_strategy_cannot_go_live_below_platinum(client, session, user, heade
 
 
 def test_30m_strategy_is_invalid_below_platinum_until_edited(client, session, user, headers):
-    path = f"/strategies/{create_strategy(session, user, rules=build_timeframe_rules('30m')).id}"
+    path = f"/strategies/{create_strategy(session, user, rules=create_timeframe_rules('30m')).id}"
 
     before = client.get(path, headers=headers).json()
     after = client.put(path, json=build_strategy_body(version=1), headers=headers).json()

@@ -6,10 +6,9 @@ from sqlalchemy import func, select
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.market import create_coin
+from tests.factories.rules import build_condition, build_groups
 from tests.factories.strategies import (
-    build_condition,
-    build_groups,
-    build_rules,
+    DEFAULT_RULES,
     build_strategy_body,
     create_live_strategy,
     create_strategy,
@@ -48,7 +47,7 @@ def record_backtest(session, strategy):
 
 
 def test_new_strategy_is_a_flat_draft_with_the_submitted_rules(client, headers):
-    groups = build_groups([build_condition("close", "4h", "gt", "ema200"), build_condition()])
+    groups = build_groups([build_condition("close", "gt", "ema200", "4h"), build_condition()])
 
     response = post_strategy(client, headers, entryGroups=groups, direction="short")
 
@@ -107,7 +106,7 @@ def test_creation_with_another_users_id_is_not_found(client, session, headers):
 def test_strategy_after_the_500th_is_refused(client, session, user, headers):
     for index in range(499):
         strategy = Strategy(user_id=user.id, name=f"Strategy {index}")
-        strategy.set_rules("ETHUSDT", build_rules())
+        strategy.set_rules("ETHUSDT", DEFAULT_RULES)
         session.add(strategy)
     session.commit()
 

@@ -3,12 +3,8 @@ import math
 
 import pytest
 
-from tests.factories.strategies import (
-    build_condition,
-    build_groups,
-    build_strategy_body,
-    create_strategy,
-)
+from tests.factories.rules import build_condition, build_groups
+from tests.factories.strategies import build_strategy_body, create_strategy
 
 CONDITION = build_condition()
 CONDITION_PATH = "entryGroups.0.conditions.0"
