@@ -63,15 +63,20 @@ def deliver_next_batch(channel: AlertChannel) -> None:
 
 
 def claim_batch(session: Session, channel: AlertChannel) -> list[tuple[Delivery, Alert]]:
-    rows = session.execute(
-        select(Delivery, Alert)
-        .join(Alert)
+    deliveries = session.scalars(
+        select(Delivery)
         .where(build_due_filter(channel))
         .order_by(Delivery.priority, Delivery.next_attempt_at)
         .limit(BATCH_SIZE)
-        .with_for_update(of=Delivery, skip_locked=True)
-    )
-    return [(delivery, alert) for delivery, alert in rows]
+        .with_for_update(skip_locked=True)
+    ).all()
+    if not deliveries:
+        return []
+    # Not a join: a close fills both tables faster than their statistics follow, and the planner
+    # then scans all alerts for each delivery.
+    select_alerts = select(Alert).where(Alert.id.in_([item.alert_id for item in deliveries]))
+    alerts = {alert.id: alert for alert in session.scalars(select_alerts)}
+    return [(delivery, alerts[delivery.alert_id]) for delivery in deliveries]
 
 
 def attempt_deliveries(
