@@ -47,7 +47,7 @@ def build_commands(ports: Ports, bind_host: str) -> dict[str, list[str]]:
         "stand-ins": [sys.executable, "-m", "dev.stand_ins", bind_host, str(ports.stand_ins)],
         "identity": ["node", "dev/stand_ins/identity/provider.mjs", bind_host],
         "api": [*server, "api", "--host", bind_host, "--port", str(ports.api)],
-        "ingest": [sys.executable, "-m", "wickline.ingest"],
+        "ingest": [*server, "ingest"],
         "scheduler": [*server, "scheduler"],
         **{name: [*server, "worker", name] for name in WORKER_NAMES},
     }

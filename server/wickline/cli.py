@@ -9,6 +9,7 @@ from typing import Annotated
 
 import typer
 
+from wickline.core.logs import configure_logging
 from wickline.core.queue import Queue
 from wickline.core.settings import get_settings
 from wickline.plans.limits import Plan
@@ -46,12 +47,21 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> No
     )
 
 
+@app.command("ingest")
+def run_ingest() -> None:
+    """Store the exchange's candles and prices, and the data derived from them."""
+    from wickline.ingest.command import run_ingest_process
+
+    run_ingest_process()
+
+
 @app.command("worker")
 def run_worker(queue: Queue, threads: Annotated[int | None, typer.Option(min=1)] = None) -> None:
     """Run the tasks of one queue."""
-    from wickline.worker import celery_app
+    from wickline.worker import celery_app, warm_up_worker
 
-    get_settings()
+    configure_logging()
+    warm_up_worker(queue)
     celery_app.worker_main(
         [
             "--quiet",

@@ -9,12 +9,8 @@ from sqlalchemy import select
 
 from dev.polling import wait_until
 from tests.factories.market import CANDLE_MS
-from tests.factories.strategies import (
-    build_condition,
-    build_groups,
-    build_rules,
-    create_live_strategy,
-)
+from tests.factories.rules import create_condition, create_rules
+from tests.factories.strategies import create_live_strategy
 from tests.support.feed import (
     list_stored_candles,
     query_database,
@@ -71,8 +67,9 @@ def read_latest_snapshot(symbol, timeframe=Timeframe.THIRTY_MINUTES):
     return query_database(lambda session: list_snapshots(session, symbol, timeframe)[-1])
 
 
-def create_strategy_on_30m(session, user, stand_in, symbol, **condition):
-    rules = build_rules(entryGroups=build_groups([build_condition(timeframe="30m", **condition)]))
+def create_strategy_on_30m(session, user, stand_in, symbol, indicator="rsi", **comparison):
+    condition = create_condition(indicator, timeframe="30m", **comparison)
+    rules = create_rules(condition, take_profit_pct=4, stop_loss_pct=2)
     return create_live_strategy(
         session, user, stand_in.get_close_time(), symbol=symbol, rules=rules
     )

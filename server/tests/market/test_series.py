@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from decimal import Decimal
+from uuid import uuid4
 
 from sqlalchemy import delete, select
 
@@ -63,16 +64,35 @@ def test_series_ends_at_the_close_that_the_session_has_read(session):
     assert load_series(session, coin.symbol).close.tolist() == [1, 2]
 
 
-def test_cache_evicts_the_least_recently_used_series(session, monkeypatch):
-    monkeypatch.setattr(series, "MAX_CACHED_SERIES", 2)
+def test_cache_evicts_the_least_recently_used_series(session):
     symbols = ["BTCUSDT", "ETHUSDT", "SOLUSDT"]
     for symbol in symbols:
         create_coin(session, symbol, candles=[1])
         delete_stored_candles(session, symbol)
+    other_coin = create_coin(session, "XRPUSDT", candles=[1])
+    for _ in range(series.MAX_CACHED_SERIES - len(symbols)):
+        other_coin.series_id = uuid4()
+        load_series(session, other_coin.symbol)
 
     candle_counts = {symbol: len(load_series(session, symbol)) for symbol in reversed(symbols)}
 
     assert candle_counts == {"BTCUSDT": 0, "ETHUSDT": 1, "SOLUSDT": 1}
+
+
+def test_warming_caches_the_ranked_coins_whose_history_is_ready(session):
+    coins = [
+        create_coin(session, "BTCUSDT", candles=[1]),
+        create_coin(session, "ETHUSDT", candles=[1], history_ready=False),
+        create_coin(session, "SOLUSDT", candles=[1], rank=None),
+    ]
+    for coin in coins:
+        series.discard_cached_series(coin.series_id)
+
+    series.warm_series_cache()
+
+    for coin in coins:
+        delete_stored_candles(session, coin.symbol)
+    assert [len(load_series(session, coin.symbol)) for coin in coins] == [1, 0, 0]
 
 
 def test_concurrent_loads_return_the_same_candles(session):

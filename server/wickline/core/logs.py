@@ -28,5 +28,6 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(level=get_settings().log_level.upper(), handlers=[handler], force=True)
+    logging.captureWarnings(capture=True)
     for name in VERBOSE_LOGGERS:
         logging.getLogger(name).setLevel(logging.WARNING)

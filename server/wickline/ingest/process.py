@@ -27,9 +27,8 @@ from wickline.ingest.scheduling import (
 )
 from wickline.ingest.sentiment import refresh_sentiment
 from wickline.ingest.settings import IngestSettings
-from wickline.ingest.tracking import list_tracked_symbols
-from wickline.market.coins import QUOTE_CURRENCY
-from wickline.market.series import load_series
+from wickline.market.series import warm_series_cache
+from wickline.schema import QUOTE_CURRENCY
 
 logger = logging.getLogger(__name__)
 
@@ -80,7 +79,8 @@ async def _run_jobs(settings: IngestSettings, exchange: Exchange) -> None:
             logger.info("Ingesting the feed %s", settings.feed_identity)
             for job in _create_jobs(settings, exchange, http_client, group, backoff):
                 group.create_task(run_periodically(*job, backoff))
-            group.create_task(_warm_series_cache())
+            # Makes the first close after a restart as fast as the others.
+            group.create_task(asyncio.to_thread(warm_series_cache))
             await monitor_ingest_lock(connection, DATABASE_RETRY_SECONDS)
 
 
@@ -109,9 +109,3 @@ def _create_jobs(
         check_sentiment = partial(refresh_sentiment, http_client, str(settings.sentiment_url))
         jobs.append(Job("the sentiment", check_sentiment, settings.feed_sentiment_interval_seconds))
     return jobs
-
-
-async def _warm_series_cache() -> None:
-    """Load every series now, so that the first close after a restart is as fast as the others."""
-    for symbol in await run_transaction(list_tracked_symbols):
-        await run_transaction(load_series, symbol)

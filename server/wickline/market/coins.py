@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 
 from wickline.core.errors import ConflictError, NotFoundError
 from wickline.market.models import Coin
+from wickline.schema import QUOTE_CURRENCY
 
-QUOTE_CURRENCY = "USDT"
 BTC_SYMBOL = f"BTC{QUOTE_CURRENCY}"
 
 

@@ -1,21 +1,25 @@
 """Loads a coin's whole 30m series as arrays, through a per-process cache."""
 
 import threading
-from collections import OrderedDict
+from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import text
+from cachetools import LRUCache
+from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
+from wickline.core.database import create_session
 from wickline.engine.candles import Candles, concatenate_candles
 from wickline.engine.timeframes import BASE_TIMEFRAME
 from wickline.market.coins import get_coin
+from wickline.market.models import Coin
 
 # Enough for every ingested coin. A series of 30 months takes 2.1 MB.
 MAX_CACHED_SERIES = 128
 
 # Each column arrives as one string of big-endian values, so no Python object is built per candle.
+# The rows are sorted on arrival: PostgreSQL would sort a whole series on disk.
 SELECT_PACKED_COLUMNS = text(
     """
     SELECT
@@ -25,15 +29,20 @@ SELECT_PACKED_COLUMNS = text(
         string_agg(float8send(low), ''),
         string_agg(float8send(close), ''),
         string_agg(float8send(volume), '')
-    FROM (
-        SELECT * FROM candles
-        WHERE symbol = :symbol AND open_time >= :start_time AND open_time < :end_time
-        ORDER BY open_time
-    ) AS ordered_candles
+    FROM candles
+    WHERE symbol = :symbol AND open_time >= :start_time AND open_time < :end_time
     """
 )
 
-_cached_series: OrderedDict[UUID, Candles] = OrderedDict()
+
+class CachedSeries(NamedTuple):
+    """Kept in two parts, because reallocating every series at each close fragments the heap."""
+
+    initial: Candles
+    appended: Candles
+
+
+_cached_series: LRUCache[UUID, CachedSeries] = LRUCache(MAX_CACHED_SERIES)
 _cache_lock = threading.Lock()
 
 
@@ -42,16 +51,36 @@ def load_series(session: Session, symbol: str) -> Candles:
     coin = get_coin(session, symbol)
     end_time = coin.last_close_time or 0
     with _cache_lock:
-        candles = _cached_series.get(coin.series_id)
+        cached = _cached_series.get(coin.series_id)
 
-    if not candles:
-        candles = read_candles(session, symbol, coin.series_start_time, end_time)
-    elif candles.last_close_time < end_time:
-        new_candles = read_candles(session, symbol, candles.last_close_time, end_time)
-        candles = concatenate_candles(candles, new_candles)
-    _cache_series(coin.series_id, candles)
+    if cached and cached.initial:
+        initial, appended = cached
+        cached_end_time = (appended or initial).last_close_time
+        if cached_end_time < end_time:
+            new_candles = read_candles(session, symbol, cached_end_time, end_time)
+            appended = concatenate_candles(appended, new_candles)
+    else:
+        initial = read_candles(session, symbol, coin.series_start_time, end_time)
+        appended = initial[:0]
+    with _cache_lock:
+        _cached_series[coin.series_id] = CachedSeries(initial, appended)
+
+    candles = concatenate_candles(initial, appended) if appended else initial
     # Another thread may have cached candles that are newer than this session's view of the coin.
     return candles[candles.find_range(0, end_time)]
+
+
+def warm_series_cache() -> None:
+    """Load the series of every ranked coin whose history is ready, one transaction per coin."""
+    with create_session() as session:
+        symbols = session.scalars(
+            select(Coin.symbol)
+            .where(Coin.rank.is_not(None), Coin.history_ready)
+            .order_by(Coin.rank)
+        ).all()
+    for symbol in symbols:
+        with create_session() as session:
+            load_series(session, symbol)
 
 
 def discard_cached_series(series_id: UUID) -> None:
@@ -62,17 +91,14 @@ def discard_cached_series(series_id: UUID) -> None:
 def read_candles(session: Session, symbol: str, start_time: int, end_time: int) -> Candles:
     """Return the stored 30m candles that open in [`start_time`, `end_time`), without caching."""
     parameters = {"symbol": symbol, "start_time": start_time, "end_time": end_time}
-    open_time, *values = session.execute(SELECT_PACKED_COLUMNS, parameters).one()
+    packed_times, *packed_values = session.execute(SELECT_PACKED_COLUMNS, parameters).one()
+    open_time = np.frombuffer(packed_times or b"", ">i8").astype(np.int64)
+    order = np.argsort(open_time, kind="stable")
     return Candles(
         BASE_TIMEFRAME,
-        np.frombuffer(open_time or b"", ">i8").astype(np.int64),
-        *(np.frombuffer(column or b"", ">f8").astype(np.float64) for column in values),
+        open_time[order],
+        *(
+            np.frombuffer(column or b"", ">f8")[order].astype(np.float64)
+            for column in packed_values
+        ),
     )
-
-
-def _cache_series(series_id: UUID, candles: Candles) -> None:
-    with _cache_lock:
-        _cached_series[series_id] = candles
-        _cached_series.move_to_end(series_id)
-        while len(_cached_series) > MAX_CACHED_SERIES:
-            _cached_series.popitem(last=False)

@@ -1,4 +1,4 @@
-"""`python -m wickline.ingest`: runs until SIGINT or SIGTERM."""
+"""`python -m wickline ingest`: runs until SIGINT or SIGTERM."""
 
 import asyncio
 import signal
@@ -26,14 +26,10 @@ async def run_until_signal(settings: IngestSettings) -> None:
         await ingestion
 
 
-def main() -> None:
+def run_ingest_process() -> None:
     settings = load_settings(IngestSettings)
     configure_logging()
     try:
         asyncio.run(run_until_signal(settings))
     except FeedMismatchError as error:
         raise SystemExit(str(error)) from None
-
-
-if __name__ == "__main__":
-    main()
