@@ -124,6 +124,17 @@ test('deleting the account erases it from the server and the device', async ({ p
   await expect.poll(() => listStoredKeys(page, user)).toEqual([]);
 });
 
+test('signing out in one tab signs out the other tabs', async ({ page, context, user }) => {
+  await signIn(page, user);
+  const otherPage = await context.newPage();
+  await otherPage.goto('/');
+  await expect(otherPage.getByRole('tab', { name: 'Screener' })).toBeVisible();
+
+  await signOut(page);
+
+  await expect(otherPage.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
 test('the chosen appearance survives a restart', async ({ page, user }) => {
   await signIn(page, user);
   await openTab(page, 'Settings');

@@ -12,7 +12,7 @@ import { setApiUrl } from '@/api/httpClient';
 import { ErrorBoundary, ToastHost } from '@/components';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext, type Services } from '@/services';
-import { restoreSession } from '@/session';
+import { monitorStoredToken, restoreSession } from '@/session';
 import { ThemeProvider, useAppearanceStore, useTheme } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 
@@ -36,6 +36,7 @@ export function App({ apiUrl, services }: AppProps) {
     ]).then(() => setIsStarted(true));
     return monitorConnectivity();
   }, [apiUrl]);
+  useEffect(monitorStoredToken, []);
 
   if (!isStarted) return null;
   return (

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './parseStoredJson';
 export * from './serverFeatures';
 export * from './sessionStore';
 export * from './userStorage';

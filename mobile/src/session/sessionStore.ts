@@ -7,7 +7,7 @@ import { create } from 'zustand';
 import type { Plan } from '@/api/generated/types.gen';
 import { zPlan } from '@/api/generated/zod.gen';
 
-import { deleteToken, readToken, writeToken } from './tokenStorage';
+import { deleteToken, readToken, subscribeToTokenChanges, writeToken } from './tokenStorage';
 import { getQueryCacheKey, getUserStorageKey } from './userStorage';
 
 export interface Session {
@@ -68,6 +68,15 @@ export async function restoreSession(): Promise<void> {
   if (exp * 1000 > Date.now()) return activateSession(accessToken);
   useSessionStore.setState({ endReason: 'expired' });
   await eraseSessionData(sub);
+}
+
+/** Follows a sign-in or sign-out in another browser tab. Returns a function that stops it. */
+export function monitorStoredToken(): () => void {
+  return subscribeToTokenChanges(async () => {
+    const accessToken = await readToken();
+    if (accessToken) await activateSession(accessToken);
+    else useSessionStore.setState(useSessionStore.getInitialState());
+  });
 }
 
 /** Removes the token and the cached server data. The user's drafts stay on the device. */

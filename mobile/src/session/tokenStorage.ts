@@ -15,3 +15,8 @@ export function writeToken(token: string): Promise<void> {
 export function deleteToken(): Promise<void> {
   return SecureStore.deleteItemAsync(TOKEN_KEY);
 }
+
+/** Only a browser has other tabs that share the token. */
+export function subscribeToTokenChanges(_handler: () => void): () => void {
+  return () => {};
+}

@@ -14,3 +14,13 @@ export function writeToken(token: string): Promise<void> {
 export function deleteToken(): Promise<void> {
   return AsyncStorage.removeItem(TOKEN_KEY);
 }
+
+/** Calls `handler` when another tab writes or deletes the token. */
+export function subscribeToTokenChanges(handler: () => void): () => void {
+  function handleStorageEvent({ key }: StorageEvent): void {
+    // `key` is null when the whole storage was cleared.
+    if (key === TOKEN_KEY || key === null) handler();
+  }
+  window.addEventListener('storage', handleStorageEvent);
+  return () => window.removeEventListener('storage', handleStorageEvent);
+}

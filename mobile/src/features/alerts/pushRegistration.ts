@@ -4,6 +4,7 @@ import { sendRequest } from '@/api';
 import type { PushTokenRevocation } from '@/api/generated/types.gen';
 import { zPushTokenRevocation } from '@/api/generated/zod.gen';
 import type { Push } from '@/services/push';
+import { parseStoredJson } from '@/session';
 
 // Not a per-user key: the record must outlive the session, until the server has dropped the token.
 const REGISTRATION_KEY = 'wickline.pushRegistration';
@@ -11,8 +12,7 @@ const REGISTRATION_KEY = 'wickline.pushRegistration';
 let previousSync: Promise<unknown> = Promise.resolve();
 
 async function readRegistration(): Promise<PushTokenRevocation | null> {
-  const json = await AsyncStorage.getItem(REGISTRATION_KEY);
-  return json === null ? null : zPushTokenRevocation.parse(JSON.parse(json));
+  return parseStoredJson(zPushTokenRevocation, await AsyncStorage.getItem(REGISTRATION_KEY));
 }
 
 async function revokeRegistration(registration: PushTokenRevocation): Promise<void> {

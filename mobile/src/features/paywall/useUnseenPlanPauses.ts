@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { z } from 'zod';
 
 import type { StrategyResponse } from '@/api/generated/types.gen';
 import { useStrategies } from '@/features/strategies/queries';
-import { getUserStorageKey, useSession } from '@/session';
+import { getUserStorageKey, parseStoredJson, useSession } from '@/session';
 
 const SEEN_IDS_QUERY_KEY = ['seenPlanPauses'];
 
@@ -18,7 +19,7 @@ function useSeenIds(): [string[] | undefined, (ids: string[]) => void] {
   const { data: seenIds } = useQuery({
     queryKey: SEEN_IDS_QUERY_KEY,
     queryFn: async (): Promise<string[]> =>
-      JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '[]'),
+      parseStoredJson(z.string().array(), await AsyncStorage.getItem(storageKey)) ?? [],
     staleTime: 'static',
     meta: { persist: false },
   });

@@ -87,7 +87,7 @@ export function mockStrategiesApi(...initialStrategies: StrategyResponse[]) {
 
 export function storeDraft(draft: Draft, userId = USER_ID): Promise<void> {
   return AsyncStorage.setItem(
-    getUserStorageKey(userId, `drafts.${draft.id}`),
+    getUserStorageKey(userId, `drafts.v1.${draft.id}`),
     JSON.stringify(draft),
   );
 }

@@ -1,6 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getUserStorageKey } from '@/session';
 import { apiMock, buildErrorBody, renderWithProviders, setOnline } from '@/testing';
+import { USER_ID } from '@/testing/accounts';
 
 import { pickContent } from '../content';
 import { StrategiesScreen } from '../StrategiesScreen';
@@ -42,6 +45,16 @@ test('a draft is listed offline, and uploaded once on reconnecting', async () =>
   await waitForSync();
   expect(strategies.get(STRATEGY_ID).name).toBe('Mine');
   expect(apiMock.history.post).toHaveLength(1);
+});
+
+test('a malformed record does not hide the other drafts', async () => {
+  await AsyncStorage.setItem(getUserStorageKey(USER_ID, 'drafts.v1.truncated'), '{"id":');
+  await storeDraft(buildDraft(null));
+  mockStrategiesApi();
+
+  renderWithProviders(<StrategiesScreen />);
+
+  expect(await screen.findByText('Mine')).toBeOnTheScreen();
 });
 
 test('a new draft that the server already has in an older form updates it', async () => {

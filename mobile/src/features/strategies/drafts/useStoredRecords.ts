@@ -3,23 +3,27 @@ import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanst
 import { useMemo } from 'react';
 import type { ZodType } from 'zod';
 
-import { getUserStorageKey, useSession } from '@/session';
+import { getUserStorageKey, parseStoredJson, useSession } from '@/session';
 
 interface StoredRecord {
   id: string;
 }
 
-export interface RecordStore<Item> {
+interface RecordStore<Item> {
   load: () => Promise<Item[]>;
   put: (item: Item) => Promise<void>;
   remove: (id: string) => Promise<void>;
 }
 
+// Part of each key. Raise it for an incompatible schema, and migrate the older keys' records.
+const FORMAT_VERSION = 1;
+const NO_RECORDS: never[] = [];
+
 async function readRecords<Item>(keyPrefix: string, schema: ZodType<Item>): Promise<Item[]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const entries = await AsyncStorage.multiGet(keys);
-  // A record that does not match `schema` stays on the device, and does not hide the others.
-  return entries.flatMap(([, json]) => schema.safeParse(JSON.parse(json ?? 'null')).data ?? []);
+  // A record that cannot be parsed stays on the device, and does not hide the others.
+  return entries.flatMap(([, json]) => parseStoredJson(schema, json) ?? []);
 }
 
 /** Each record has its own key, so that two browser tabs cannot overwrite each other's records. */
@@ -61,7 +65,7 @@ function createRecordStore<Item extends StoredRecord>(
 /** Keeps the signed-in user's records on the device, across restarts and sign-outs. */
 export function useStoredRecords<Item extends StoredRecord>(name: string, schema: ZodType<Item>) {
   const queryClient = useQueryClient();
-  const keyPrefix = getUserStorageKey(useSession().userId, `${name}.`);
+  const keyPrefix = getUserStorageKey(useSession().userId, `${name}.v${FORMAT_VERSION}.`);
   const { query, store } = useMemo(
     () => createRecordStore(queryClient, keyPrefix, schema),
     [queryClient, keyPrefix, schema],
@@ -70,5 +74,3 @@ export function useStoredRecords<Item extends StoredRecord>(name: string, schema
   const records: Item[] = data ?? NO_RECORDS;
   return { records, isPending, store };
 }
-
-const NO_RECORDS: never[] = [];
