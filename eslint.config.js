@@ -15,9 +15,14 @@ const ICON_BARREL_IMPORT = {
   allowTypeImports: true,
   message: 'Import from lucide-react-native/icons/<name>: the package root bundles every icon.',
 };
+const DATE_BARREL_IMPORT = {
+  name: 'date-fns',
+  message: 'Import from date-fns/<name>: the package root bundles every function.',
+};
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { paths: [ICON_BARREL_IMPORT], patterns }] };
+  const paths = [ICON_BARREL_IMPORT, DATE_BARREL_IMPORT];
+  return { 'no-restricted-imports': ['error', { paths, patterns }] };
 }
 
 module.exports = defineConfig([
@@ -46,7 +51,13 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  { files: ['mobile/**'], rules: restrictImports(DEV_IMPORTS) },
+  {
+    files: ['mobile/**'],
+    rules: {
+      ...restrictImports(DEV_IMPORTS),
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
   {
     files: ['mobile/src/{api,chart,components,formatting,services,session,theme}/**'],
     rules: restrictImports(DEV_IMPORTS, FEATURE_IMPORTS),

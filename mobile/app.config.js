@@ -22,6 +22,12 @@ module.exports = {
     package: APP_ID,
     // Drafts and cached data belong to a session whose token a backup cannot restore.
     allowBackup: false,
+    // Expo's template requests these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

@@ -48,12 +48,20 @@ export function toApiError({ code, response }: AxiosError): ApiError {
   return new ApiError({ code: 'unknown', message: UNKNOWN_ERROR_MESSAGE }, response.status);
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
 export function isUnreachableError(error: unknown): boolean {
-  return error instanceof ApiError && (error.code === 'network' || error.code === 'timeout');
+  return hasErrorCode(error, 'network') || hasErrorCode(error, 'timeout');
 }
 
 export function isLimitError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'limit_reached';
+  return hasErrorCode(error, 'limit_reached');
 }
 
 export function getErrorMessage(error: unknown): string {

@@ -4,7 +4,9 @@ export {
   ApiError,
   getErrorMessage,
   getFieldError,
+  hasErrorCode,
   isLimitError,
+  isNotFoundError,
   isUnreachableError,
 } from './errors';
 export { requestData, sendRequest } from './requests';

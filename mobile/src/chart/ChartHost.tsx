@@ -30,7 +30,7 @@ export function ChartHost({ ref, label, onMessage }: ChartHostProps) {
     <WebView
       key={instanceKey}
       ref={webViewRef}
-      aria-label={label}
+      accessibilityLabel={label}
       source={PAGE_SOURCE}
       style={styles.webView}
       onMessage={handleMessage}

@@ -1,9 +1,11 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { Banner } from './Banner';
 import { Button, type Action } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -35,19 +37,17 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
+    <ModalLayer
+      label={title}
       onRequestClose={() => {
         if (!isLoading) onCancel();
       }}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -70,7 +70,7 @@ export function ConfirmDialog({
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -15,7 +15,9 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, style, ...pro
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
+    // On the web, an inline `gap` would override a `rowGap` in `style`.
+    rowGap: spacing[gap],
+    columnGap: spacing[gap],
   };
   return <View style={[layout, style]} {...props} />;
 }

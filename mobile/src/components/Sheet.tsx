@@ -6,13 +6,15 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, MAX_CONTENT_WIDTH, radii, SHEET_ANIMATION_MS, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -33,23 +35,29 @@ const TALL_SNAP_POINTS = ['90%'];
 // animation, which displaces the sheet for good. A detached sheet has no clipping container.
 const WEB_PROPS = Platform.select({ web: { detached: true, enableOverDrag: false } });
 
-/** The Modal supplies Android back, Escape and focus containment, and keeps the React context. */
 export function Sheet({ isOpen, ...props }: SheetProps) {
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={() => props.onClose()}
-    >
-      <GestureHandlerRootView>
-        <IsInSheetContext value>
-          <SheetPanel {...props} />
-        </IsInSheetContext>
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalLayer label={props.title} onRequestClose={() => props.onClose()}>
+      <SheetContainer>
+        <SheetPanel {...props} />
+      </SheetContainer>
+    </ModalLayer>
+  );
+}
+
+/**
+ * Android does not resize an edge-to-edge modal for the keyboard, and BottomSheet listens to the
+ * keyboard events of the main window only. So the container ends above the keyboard there.
+ */
+function SheetContainer({ children }: PropsWithChildren) {
+  const marginBottom = useKeyboardState(({ isVisible, height }) =>
+    Platform.OS === 'android' && isVisible ? height : 0,
+  );
+  return (
+    <GestureHandlerRootView style={{ flex: 1, marginBottom }}>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </GestureHandlerRootView>
   );
 }
 
@@ -88,6 +96,7 @@ function SheetPanel({
       enableDynamicSizing={scroll}
       snapPoints={scroll ? undefined : TALL_SNAP_POINTS}
       enablePanDownToClose
+      android_keyboardInputMode="adjustResize"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}
       onClose={onClose}

@@ -23,7 +23,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={(nextValue) => {

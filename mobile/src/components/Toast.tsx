@@ -3,8 +3,10 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { getErrorMessage, isLimitError } from '@/api/errors';
 import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing, type Tone } from '@/theme';
 
+import { useModalStack } from './modalStack';
 import { StatusDot } from './StatusPill';
 import { Text } from './Text';
 
@@ -21,14 +23,21 @@ export function showToast(message: string, tone: Tone = 'neutral'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function showRequestError(error: unknown): void {
+  // A plan limit opens the Paywall, which explains it.
+  if (!isLimitError(error)) showToast(getErrorMessage(error), 'negative');
+}
+
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export function ToastHost() {
+/** A modal covers the app's own host, so the top modal renders one with `isInModal`. */
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const isCovered = useModalStack(({ modals }) => !isInModal && modals.length > 0);
+  const toast = useToastStore((state) => (isCovered ? null : state.toast));
 
   useEffect(() => {
     if (!toast) return;

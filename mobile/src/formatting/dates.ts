@@ -27,6 +27,10 @@ export function formatDateTime(instant: Instant): string {
   return format(instant, 'd MMM HH:mm');
 }
 
+export function formatFullDateTime(instant: Instant): string {
+  return format(instant, 'd MMM yyyy HH:mm');
+}
+
 export function formatDayHeading(instant: Instant, now: Instant = Date.now()): string {
   const ageInDays = differenceInCalendarDays(now, instant);
   if (ageInDays === 0) return 'Today';

@@ -21,17 +21,32 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// Since iOS 26 a swipe from anywhere goes back, which would take over a drag across a chart.
+const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function SignedInNavigator() {
   return (
     <ThemedNavigationContainer linking={signedInLinking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="CoinDetail" component={CoinDetailScreen} />
+        <Stack.Screen
+          name="CoinDetail"
+          component={CoinDetailScreen}
+          options={CHART_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="StrategyEditor" component={StrategyEditorScreen} />
         <Stack.Screen name="LiveStrategy" component={LiveStrategyScreen} />
-        <Stack.Screen name="LiveTrade" component={LiveTradeScreen} />
-        <Stack.Screen name="BacktestResult" component={BacktestResultScreen} />
-        <Stack.Screen name="TradeChart" component={TradeChartScreen} />
+        <Stack.Screen name="LiveTrade" component={LiveTradeScreen} options={CHART_SCREEN_OPTIONS} />
+        <Stack.Screen
+          name="BacktestResult"
+          component={BacktestResultScreen}
+          options={CHART_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name="TradeChart"
+          component={TradeChartScreen}
+          options={CHART_SCREEN_OPTIONS}
+        />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Finder" component={FinderScreen} />
         <Stack.Screen name="FinderResult" component={FinderResultScreen} />

@@ -36,7 +36,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             badge={descriptors[key]?.options.tabBarBadge}
             isSelected={index === state.index}
             onPress={() => {
-              // Lists scroll to the top on this event.
+              // `useScrollToTop` listens to this event.
               navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
               navigation.navigate(name);
             }}

@@ -1,10 +1,10 @@
 import { CrosshairMode, type ChartOptions, type DeepPartial, type Time } from 'lightweight-charts';
 
+import { formatFullDateTime } from '@/formatting';
 import type { ThemeColors } from '@/theme';
 
 import { TIME_AXIS_HEIGHT } from '../layout';
 import { convertFromChartTime } from './localTimeScale';
-import { formatCandleTime } from './timeLabels';
 
 export const FONT_FAMILY = "'JetBrains Mono', monospace";
 export const FONT_SIZE = 11;
@@ -34,7 +34,7 @@ export function buildChartOptions(colors: ThemeColors): DeepPartial<ChartOptions
       fixRightEdge: true,
       lockVisibleTimeRangeOnResize: true,
     },
-    localization: { timeFormatter: (time: Time) => formatCandleTime(convertFromChartTime(time)) },
+    localization: { timeFormatter: (time: Time) => formatFullDateTime(convertFromChartTime(time)) },
     // Vertical drags and the vertical wheel belong to the screen around the chart.
     handleScroll: { vertTouchDrag: false },
     handleScale: { mouseWheel: false, axisPressedMouseMove: { time: true, price: false } },

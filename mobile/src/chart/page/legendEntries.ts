@@ -1,9 +1,8 @@
-import { formatPrice } from '@/formatting';
+import { formatFullDateTime, formatPrice } from '@/formatting';
 import type { ColorName } from '@/theme';
 
 import type { ChartCandle } from '../protocol';
 import { getCandleColor, getPlotValue, type Study } from './studies';
-import { formatCandleTime } from './timeLabels';
 
 export interface LegendEntry {
   text: string;
@@ -20,7 +19,7 @@ const PRICE_LABELS = [
 export function listCandleEntries(candle: ChartCandle): LegendEntry[] {
   const color = getCandleColor(candle);
   return [
-    { text: formatCandleTime(candle.openTime), color: 'textPrimary' },
+    { text: formatFullDateTime(candle.openTime), color: 'textPrimary' },
     ...PRICE_LABELS.map(([field, label]) => ({
       text: `${label} ${formatPrice(candle[field])}`,
       color,

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { formatDate, formatDay, formatTime } from '@/formatting';
+import { formatDay, formatTime } from '@/formatting';
 
 /** When the time axis is short of room, it keeps the ticks with the highest weights. */
 const TICK_WEIGHTS = {
@@ -34,8 +34,4 @@ export function formatTick(time: number, weight: number): string {
   if (weight === TICK_WEIGHTS.year) return format(time, 'yyyy');
   if (weight === TICK_WEIGHTS.month) return format(time, 'MMM');
   return weight === TICK_WEIGHTS.day ? formatDay(time) : formatTime(time);
-}
-
-export function formatCandleTime(time: number): string {
-  return `${formatDate(time)} ${formatTime(time)}`;
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api';
@@ -37,6 +37,8 @@ export function AlertsScreen() {
   const alerts = history.data ?? NO_ALERTS;
   const items = useMemo(() => groupAlertsByDay(alerts), [alerts]);
   const newIds = useNewAlertIds(alerts);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
   const refreshControl = usePullToRefresh(history.refetch);
   const [orphanedAlert, setOrphanedAlert] = useState<Alert | null>(null);
 
@@ -64,6 +66,7 @@ export function AlertsScreen() {
   return (
     <Screen header={<Header title="Alerts" />} scroll={false}>
       <FlatList
+        ref={listRef}
         data={items}
         renderItem={renderItem}
         onEndReached={loadOlderAlerts}

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
 
-import { getErrorMessage, requestData, useIsOnline } from '@/api';
+import { requestData, useIsOnline } from '@/api';
 import { zTestAlertResult } from '@/api/generated/zod.gen';
-import { ListRow, showToast } from '@/components';
+import { ListRow, showRequestError, showToast } from '@/components';
 import { useServices } from '@/services';
 import { useSession } from '@/session';
 
@@ -26,7 +26,7 @@ function useSendTestAlert() {
       const isSent = deliveries.every(({ status }) => status === 'sent');
       showToast(describeDeliveries(deliveries), isSent ? 'positive' : 'negative');
     },
-    onError: (error) => showToast(getErrorMessage(error), 'negative'),
+    onError: showRequestError,
   });
 }
 

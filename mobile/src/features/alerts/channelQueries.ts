@@ -1,15 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage, requestData } from '@/api';
+import { requestData } from '@/api';
 import type { AlertChannels } from '@/api/generated/types.gen';
 import { zAlertChannels, zChatLinkCode } from '@/api/generated/zod.gen';
-import { showToast } from '@/components';
+import { showRequestError } from '@/components';
 
 export const CHANNELS_QUERY_KEY = ['alertChannels'];
-
-function showErrorToast(error: Error): void {
-  showToast(getErrorMessage(error), 'negative');
-}
 
 export function useAlertChannels() {
   return useQuery({
@@ -30,14 +26,14 @@ export function useSetPushEnabled() {
     // Runs quick toggles one after another, so that the last one wins.
     scope: { id: 'pushPreference' },
     onSuccess: useStoreChannels(),
-    onError: showErrorToast,
+    onError: showRequestError,
   });
 }
 
 export function useCreateChatLinkCode() {
   return useMutation({
     mutationFn: () => requestData(zChatLinkCode, { method: 'post', url: '/me/chat-link' }),
-    onError: showErrorToast,
+    onError: showRequestError,
   });
 }
 

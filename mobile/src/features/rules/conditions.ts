@@ -19,6 +19,16 @@ export const COMPARATOR_NAMES: Record<Comparator, string> = {
   crossesBelow: 'crosses below',
 };
 
+export function createCondition(
+  timeframe: Timeframe,
+  indicator: Indicator,
+  comparator: Comparator,
+  target: Indicator | number,
+): Condition {
+  const operand = typeof target === 'number' ? { value: target } : { indicator: target };
+  return { indicator, timeframe, comparator, operand };
+}
+
 /** Formats a number as it was typed. `String` would use an exponent below 0.000001. */
 export function formatExactNumber(value: number): string {
   const [mantissa = '', exponent] = String(Math.abs(value)).split('e-');

@@ -7,11 +7,11 @@ import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { createId, getErrorMessage, useIsOnline } from '@/api';
-import { ConfirmDialog, ListRow, Sheet, showToast } from '@/components';
+import { ConfirmDialog, ListRow, Sheet, showRequestError, showToast } from '@/components';
 
 import { fitName } from './content';
 import { DiscardDraftRow } from './drafts/DiscardDraftRow';
-import { showRequestError, useDeleteStrategy, useSaveStrategy } from './mutations';
+import { useDeleteStrategy, useSaveStrategy } from './mutations';
 import type { SavedStrategy } from './savedStrategies';
 import { POSITION_WARNING } from './status';
 

@@ -1,13 +1,12 @@
 import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage, isLimitError, requestData, sendRequest } from '@/api';
+import { isNotFoundError, requestData, sendRequest } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
 import { zStrategyResponse } from '@/api/generated/zod.gen';
-import { showToast } from '@/components';
+import { showRequestError } from '@/components';
 
 import {
   DRAFT_MUTATION_SCOPE,
-  hasErrorCode,
   isDeferrable,
   uploadDraft,
   useDrafts,
@@ -15,11 +14,6 @@ import {
 } from './drafts/drafts';
 import { useUnsavedEdits } from './editor/unsavedEdits';
 import { cacheStrategy, evictStrategy, STRATEGIES_QUERY_KEY, strategiesQuery } from './queries';
-
-export function showRequestError(error: unknown): void {
-  // A plan limit opens the Paywall, which explains it.
-  if (!isLimitError(error)) showToast(getErrorMessage(error), 'negative');
-}
 
 export function useStatusMutation(action: 'live' | 'pause') {
   const queryClient = useQueryClient();
@@ -69,7 +63,7 @@ async function deleteRemoteStrategy(strategyId: string): Promise<void> {
   try {
     await sendRequest({ method: 'DELETE', url: `/strategies/${strategyId}` });
   } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) throw error;
+    if (!isNotFoundError(error)) throw error;
   }
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ApiError, requestData } from '@/api';
+import { ApiError, isNotFoundError, requestData } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
 import { zStrategyResponse } from '@/api/generated/zod.gen';
 
@@ -28,10 +28,6 @@ export function useDrafts() {
   return useStoredRecords('drafts', zDraft);
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
-}
-
 /** Whether the same upload may succeed later, once the server is back or the user signs in. */
 export function isDeferrable(error: unknown): boolean {
   return error instanceof ApiError && (error.isTransient || error.status === 401);
@@ -56,7 +52,7 @@ export async function uploadDraft(draft: Draft): Promise<StrategyResponse> {
   try {
     return await updateStrategy(draft, draft.baseVersion);
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) return createStrategy(draft);
+    if (isNotFoundError(error)) return createStrategy(draft);
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, SegmentedControl, SelectField, TextField } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
@@ -31,10 +31,7 @@ export function BasicsSection({ editor: { form, values } }: { editor: EditorStat
             label="Coin"
             isLabelHidden
             value={getBaseAsset(values.symbol)}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsPickingCoin(true);
-            }}
+            onPress={() => setIsPickingCoin(true)}
           />
         </View>
         <View style={styles.column}>

@@ -2,7 +2,7 @@ import GitBranch from 'lucide-react-native/icons/git-branch';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Condition, ConditionGroup } from '@/api/generated/types.gen';
 import { Button, Divider, Field, IconButton, Text } from '@/components';
@@ -38,7 +38,6 @@ export function ConditionGroupsField(props: ConditionGroupsFieldProps) {
   const canAddGroup = groups.length > 0 && groups.length < MAX_GROUP_COUNT;
 
   function openSheet(groupIndex: number, conditionIndex: number): void {
-    Keyboard.dismiss();
     setEditedPath({ groupIndex, conditionIndex });
   }
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useForm, useStore } from '@tanstack/react-form';
 import Diff from 'lucide-react-native/icons/diff';
 import { StyleSheet, View } from 'react-native';
@@ -53,8 +52,7 @@ interface ConditionSheetProps {
 }
 
 export function ConditionSheet({ symbol, condition, onDone, onClose }: ConditionSheetProps) {
-  // The sheet would cover the Paywall that the 30m lock opens. Its form outlives that visit.
-  const isScreenFocused = useIsFocused();
+  // The form is outside the sheet, whose content unmounts while the 30m lock shows the Paywall.
   const form = useForm({
     defaultValues: toConditionValues(condition),
     validators: { onChange: zConditionValues },
@@ -78,7 +76,7 @@ export function ConditionSheet({ symbol, condition, onDone, onClose }: Condition
 
   return (
     <Sheet
-      isOpen={isScreenFocused}
+      isOpen
       title="Condition"
       onClose={onClose}
       footer={<Button label="Done" grow onPress={form.handleSubmit} />}

@@ -30,7 +30,7 @@ export const zFormValues = z.object({
 export type FormValues = z.infer<typeof zFormValues>;
 
 /** Returns the number in `text`: null if it is empty, and undefined if the API would refuse it. */
-export function parseExitLimit(name: ExitLimitName, text: string): number | null | undefined {
+function parseExitLimit(name: ExitLimitName, text: string): number | null | undefined {
   return zExits.shape[name].safeParse(parseDecimal(text)).data;
 }
 

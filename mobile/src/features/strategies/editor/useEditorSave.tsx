@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { hasErrorCode } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
-import { ConfirmDialog, playHaptic, showToast } from '@/components';
+import { ConfirmDialog, playHaptic, showRequestError, showToast } from '@/components';
 import { describeRules } from '@/features/rules';
 import { formatRelativeTime } from '@/formatting';
 
-import { hasErrorCode, useDrafts } from '../drafts/drafts';
-import { showRequestError, useSaveStrategy, useStatusMutation } from '../mutations';
+import { useDrafts } from '../drafts/drafts';
+import { useSaveStrategy, useStatusMutation } from '../mutations';
 import type { SavedStrategy } from '../savedStrategies';
 import { POSITION_WARNING } from '../status';
 import { toContent } from './formValues';

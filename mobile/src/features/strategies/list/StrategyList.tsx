@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api';
@@ -26,6 +26,8 @@ interface StrategyListProps {
 export function StrategyList({ strategies, notices, onRefresh }: StrategyListProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
   const refreshControl = usePullToRefresh(onRefresh);
   const liveToggle = useLiveToggle();
   const [menuStrategy, setMenuStrategy] = useState<SavedStrategy | null>(null);
@@ -53,7 +55,7 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
         trailing={null}
         disabled={!isOnline}
         onPress={() => {
-          // The warning opens inside the menu: iOS cannot present one modal while dismissing another.
+          // The menu renders the warning about an open position, so it stays open for one.
           if (!remote.inPosition) setMenuStrategy(null);
           if (isLive) liveToggle.pause(remote);
           else liveToggle.goLive(remote);
@@ -67,6 +69,7 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
     <>
       {/* FlashList 2.0 throws when a row is removed while another screen covers the list. */}
       <FlatList
+        ref={listRef}
         data={strategies}
         extraData={liveSummaries}
         renderItem={({ item }) => (

@@ -1,20 +1,9 @@
-import type { Comparator, Condition, Indicator, Timeframe } from '@/api/generated/types.gen';
-import { NO_FILTERS } from '@/features/rules';
+import { createCondition, NO_FILTERS } from '@/features/rules';
 import type { StrategyTemplate } from '@/navigation/routes';
 
 interface Example {
   summary: string;
   template: StrategyTemplate;
-}
-
-function buildCondition(
-  timeframe: Timeframe,
-  indicator: Indicator,
-  comparator: Comparator,
-  target: Indicator | number,
-): Condition {
-  const operand = typeof target === 'number' ? { value: target } : { indicator: target };
-  return { indicator, timeframe, comparator, operand };
 }
 
 /** Each one shows a different part of the editor, and uses only what the Free plan has. */
@@ -27,8 +16,8 @@ export const EXAMPLES: Example[] = [
       entryGroups: [
         {
           conditions: [
-            buildCondition('1h', 'rsi', 'crossesAbove', 40),
-            buildCondition('4h', 'close', 'gt', 'ema200'),
+            createCondition('1h', 'rsi', 'crossesAbove', 40),
+            createCondition('4h', 'close', 'gt', 'ema200'),
           ],
         },
       ],
@@ -41,10 +30,10 @@ export const EXAMPLES: Example[] = [
     template: {
       name: 'Trend crossover',
       direction: 'long',
-      entryGroups: [{ conditions: [buildCondition('1h', 'ema20', 'crossesAbove', 'ema50')] }],
+      entryGroups: [{ conditions: [createCondition('1h', 'ema20', 'crossesAbove', 'ema50')] }],
       filters: NO_FILTERS,
       exits: {
-        conditions: [{ conditions: [buildCondition('1h', 'ema20', 'crossesBelow', 'ema50')] }],
+        conditions: [{ conditions: [createCondition('1h', 'ema20', 'crossesBelow', 'ema50')] }],
         stopLossPct: 5,
       },
     },
@@ -57,8 +46,8 @@ export const EXAMPLES: Example[] = [
       entryGroups: [
         {
           conditions: [
-            buildCondition('1h', 'close', 'crossesAbove', 'bbUpper'),
-            buildCondition('1h', 'relativeVolume', 'gt', 1.5),
+            createCondition('1h', 'close', 'crossesAbove', 'bbUpper'),
+            createCondition('1h', 'relativeVolume', 'gt', 1.5),
           ],
         },
       ],
@@ -72,12 +61,12 @@ export const EXAMPLES: Example[] = [
       name: 'Oversold bounce',
       direction: 'long',
       entryGroups: [
-        { conditions: [buildCondition('1h', 'close', 'crossesAbove', 'bbLower')] },
-        { conditions: [buildCondition('1h', 'rsi', 'crossesAbove', 30)] },
+        { conditions: [createCondition('1h', 'close', 'crossesAbove', 'bbLower')] },
+        { conditions: [createCondition('1h', 'rsi', 'crossesAbove', 30)] },
       ],
       filters: NO_FILTERS,
       exits: {
-        conditions: [{ conditions: [buildCondition('1h', 'close', 'gt', 'bbMid')] }],
+        conditions: [{ conditions: [createCondition('1h', 'close', 'gt', 'bbMid')] }],
         stopLossPct: 3,
       },
     },
@@ -90,8 +79,8 @@ export const EXAMPLES: Example[] = [
       entryGroups: [
         {
           conditions: [
-            buildCondition('1h', 'close', 'crossesAbove', 'vwap'),
-            buildCondition('1h', 'adx', 'gt', 20),
+            createCondition('1h', 'close', 'crossesAbove', 'vwap'),
+            createCondition('1h', 'adx', 'gt', 20),
           ],
         },
       ],
@@ -107,8 +96,8 @@ export const EXAMPLES: Example[] = [
       entryGroups: [
         {
           conditions: [
-            buildCondition('1h', 'macd', 'crossesBelow', 'macdSignal'),
-            buildCondition('4h', 'close', 'lt', 'ema50'),
+            createCondition('1h', 'macd', 'crossesBelow', 'macdSignal'),
+            createCondition('4h', 'close', 'lt', 'ema50'),
           ],
         },
       ],
