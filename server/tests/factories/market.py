@@ -10,9 +10,9 @@ from wickline.engine.labels import Trend
 from wickline.engine.timeframes import BASE_TIMEFRAME
 from wickline.market.candle_storage import copy_candles
 from wickline.market.clock import get_market_time, get_wall_time_ms
-from wickline.market.coins import QUOTE_CURRENCY
 from wickline.market.models import FEED_STATE_ID, Coin, FeedState, MarketState, SentimentReading
 from wickline.market.snapshots import replace_snapshots, store_snapshots
+from wickline.schema import QUOTE_CURRENCY
 
 CANDLE_MS = BASE_TIMEFRAME.duration_ms
 # 2024-04-16T00:00Z, a close on every timeframe.
