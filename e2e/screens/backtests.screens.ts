@@ -64,7 +64,7 @@ test('result, its sheets and a trade', async ({ page, context, user }) => {
 
   await page.goBack();
   await context.setOffline(true);
-  await scrollToTop(page.getByText(/This is the saved result/));
+  await scrollToTop(page.getByText(/Testing again and going live/));
   await captureScreen(page, 'backtest-offline');
 });
 

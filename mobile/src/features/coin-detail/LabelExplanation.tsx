@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { ChartCandle } from '@/api/generated/types.gen';
 import { Card, Icon, Row, SectionLabel, Text, type IconComponent } from '@/components';
 import { TrendTag } from '@/features/market/TrendTag';
-import type { ColorName } from '@/theme';
+import { useIsNarrowWindow, type ColorName } from '@/theme';
 
 import { listLabelChecks, type LabelCheck, type Side } from './labelChecks';
 
@@ -25,6 +25,7 @@ function explainNeutral(checks: LabelCheck[]): string {
 export function LabelExplanation({ candle }: { candle: ChartCandle }) {
   const { label, timeframe } = candle;
   const checks = listLabelChecks(candle);
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card>
       <SectionLabel trailing={<TrendTag label={label} />}>
@@ -34,7 +35,7 @@ export function LabelExplanation({ candle }: { candle: ChartCandle }) {
         <Row key={title} accessible align="flex-start">
           <Icon {...SIDE_ICONS[side ?? 'at']} size={18} />
           <Row wrap justify="space-between" style={styles.check}>
-            <Text>{title}</Text>
+            <Text style={isNarrow && styles.fullWidth}>{title}</Text>
             <Text variant="dataSmall" color="textTertiary">
               {figure}
             </Text>
@@ -50,4 +51,4 @@ export function LabelExplanation({ candle }: { candle: ChartCandle }) {
   );
 }
 
-const styles = StyleSheet.create({ check: { flex: 1, rowGap: 0 } });
+const styles = StyleSheet.create({ check: { flex: 1, rowGap: 0 }, fullWidth: { width: '100%' } });

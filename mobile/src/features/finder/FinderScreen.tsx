@@ -1,5 +1,8 @@
-import { Button, OfflineBanner, Screen } from '@/components';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, OfflineBanner, Screen } from '@/components';
 import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 import { FinderHeader } from './FinderHeader';
 import { MethodSummary } from './MethodExplanation';
@@ -12,19 +15,21 @@ export function FinderScreen({ route }: RootScreenProps<'Finder'>) {
   const form = useSearchForm(route.params);
   const jobsQuery = useFinderJobs();
   const quotaQuery = useFinderQuota();
-  const startButton = (
-    <Button
-      grow
-      label="Start search"
-      onPress={form.submitSearch}
-      isLoading={form.isSubmitting}
-      disabled={!form.canSubmit}
-    />
+  const footer = (
+    <View style={styles.footer}>
+      {form.errorMessage && <Banner tone="negative" message={form.errorMessage} />}
+      <Button
+        label="Start search"
+        onPress={form.submitSearch}
+        isLoading={form.isSubmitting}
+        disabled={!form.canSubmit}
+      />
+    </View>
   );
   return (
     <Screen
       header={<FinderHeader />}
-      footer={startButton}
+      footer={footer}
       onRefresh={() => Promise.all([jobsQuery.refetch(), quotaQuery.refetch()])}
     >
       <OfflineBanner message="You're offline. A new search needs a connection." />
@@ -34,3 +39,5 @@ export function FinderScreen({ route }: RootScreenProps<'Finder'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { flex: 1, gap: spacing.sm } });

@@ -17,7 +17,7 @@ const STEPS = [
   {
     icon: EyeOff,
     title: '2. Check the best ten',
-    summary: 'On the last 30%, which they never saw',
+    summary: 'On the unseen last 30%',
     detail:
       'Those ten then trade the last 30%, which played no part in picking them. A rule is rejected if it makes fewer than 15 trades, makes no profit, or its win rate drops by more than 15 points.',
   },

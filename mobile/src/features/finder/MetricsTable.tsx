@@ -17,12 +17,12 @@ const COLUMNS: Column[] = [
   { heading: 'Win', flex: 3.3, formatValue: ({ winRate }) => formatPercent(winRate, 0) },
   {
     heading: 'Drawdown',
-    flex: 6,
+    flex: 6.7,
     formatValue: ({ maxDrawdownPct }) => formatSignedPercent(-maxDrawdownPct, 1),
   },
   {
     heading: 'Return',
-    flex: 6.5,
+    flex: 5.8,
     formatValue: ({ totalPct }) => formatSignedPercent(totalPct, 1),
     getColor: ({ totalPct }) => getChangeColor(totalPct),
   },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CoinSummary } from '@/api/generated/types.gen';
-import { Banner, Card, Field, SegmentedControl, SelectField } from '@/components';
+import { Card, Field, SegmentedControl, SelectField } from '@/components';
 import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
 import { formatPair } from '@/features/market/symbols';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
@@ -20,7 +20,7 @@ function describeBackfill({ base, backfillProgress }: CoinSummary): string {
 
 export function SearchForm({ form }: { form: SearchFormState }) {
   const [isPickingCoin, setIsPickingCoin] = useState(false);
-  const { search, changeSearch, backfillingCoin, errorMessage } = form;
+  const { search, changeSearch, backfillingCoin } = form;
   return (
     <Card style={styles.card}>
       <SelectField
@@ -43,7 +43,6 @@ export function SearchForm({ form }: { form: SearchFormState }) {
           onChange={(timeframe) => changeSearch({ timeframe })}
         />
       </Field>
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
       <QuotaNotice />
       <CoinPickerSheet
         isOpen={isPickingCoin}

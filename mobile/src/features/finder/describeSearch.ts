@@ -1,7 +1,7 @@
 import type { FinderJobListItem, FinderJobRequest } from '@/api/generated/types.gen';
 import { getBaseAsset } from '@/features/market/symbols';
 import { DIRECTION_NAMES } from '@/features/rules';
-import { formatDateTime, formatPercent } from '@/formatting';
+import { formatAsOf, formatPercent } from '@/formatting';
 import type { Tone } from '@/theme';
 
 export type Search = Omit<FinderJobRequest, 'id'>;
@@ -26,7 +26,7 @@ export function describeOutcome(job: FinderJobListItem): { label: string; tone: 
 
 /** Returns when the search ran, and whether what it accepted was more than luck. */
 export function describeJobDetails({ createdAt, summary }: FinderJobListItem): string {
-  const time = formatDateTime(createdAt);
+  const time = formatAsOf(createdAt);
   if (!summary?.acceptedCount) return time;
   const { significantCount } = summary;
   const verdict = significantCount > 0 ? `${significantCount} beat random timing` : 'Could be luck';
