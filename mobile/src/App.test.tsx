@@ -14,6 +14,9 @@ import {
 import { App } from './App';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-notifications', () => {
+  throw new Error('App must not import expo-notifications: Expo Go has no remote push.');
+});
 jest.mock('@/api/socket', () => ({ openSocket: () => () => {} }));
 
 function renderApp() {

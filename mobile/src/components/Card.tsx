@@ -10,7 +10,6 @@ interface CardProps extends PropsWithChildren {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   'aria-label'?: string;
-  testID?: string;
 }
 
 export function Card({ onPress, style, ...props }: CardProps) {

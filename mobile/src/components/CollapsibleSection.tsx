@@ -14,7 +14,6 @@ interface CollapsibleSectionProps extends PropsWithChildren {
   title: string;
   /** Shown beside the title while the section is closed. */
   summary?: string;
-  isInitiallyOpen?: boolean;
   /** Makes the section controlled, together with `onToggle`. */
   isOpen?: boolean;
   onToggle?: (isOpen: boolean) => void;
@@ -23,12 +22,11 @@ interface CollapsibleSectionProps extends PropsWithChildren {
 export function CollapsibleSection({
   title,
   summary,
-  isInitiallyOpen = false,
   isOpen,
   onToggle,
   children,
 }: CollapsibleSectionProps) {
-  const [isLocallyOpen, setIsLocallyOpen] = useState(isInitiallyOpen);
+  const [isLocallyOpen, setIsLocallyOpen] = useState(false);
   const isExpanded = isOpen ?? isLocallyOpen;
   return (
     <Card style={styles.section}>

@@ -11,7 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, MAX_CONTENT_WIDTH, radii, SHEET_ANIMATION_MS, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
@@ -29,7 +29,7 @@ export interface SheetProps extends PropsWithChildren {
   scroll?: boolean;
 }
 
-const ANIMATION = { duration: SHEET_ANIMATION_MS };
+const ANIMATION = { duration: 200 };
 const TALL_SNAP_POINTS = ['90%'];
 // A browser scrolls the sheet's clipping container to reveal a focused control during the opening
 // animation, which displaces the sheet for good. A detached sheet has no clipping container.

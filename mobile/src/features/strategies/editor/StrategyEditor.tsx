@@ -36,7 +36,8 @@ export function StrategyEditor({ initialEdit, saved }: StrategyEditorProps) {
   const isDeleted = useRef(false);
 
   usePreventRemove(editor.isDirty, ({ data }) => {
-    if (isDeleted.current) navigation.dispatch(data.action);
+    // A covered editor cannot ask. Its changes stay on the device, and Strategies offers them.
+    if (isDeleted.current || !navigation.isFocused()) navigation.dispatch(data.action);
     else setLeaveAction(data.action);
   });
 

@@ -184,7 +184,7 @@ describe('validation', () => {
     const strategies = mockStrategiesApi();
     await renderEditor();
 
-    await pressButton('Save');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     expect(await screen.findByText('Give the strategy a name.')).toBeOnTheScreen();
     expect(screen.getByText('Add at least one entry condition.')).toBeOnTheScreen();
     typeText('Name', ' Mine ');
@@ -202,7 +202,7 @@ describe('validation', () => {
     typeText('Stop-loss', '');
     await pressButton(/^Exit when/);
 
-    await pressButton('Save');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     expect(await screen.findByText('Set at least one way to exit.')).toBeOnTheScreen();
     typeText('Time limit', '48');
     expect(screen.queryByText('Set at least one way to exit.')).toBeNull();

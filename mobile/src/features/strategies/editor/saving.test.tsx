@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/routes';
 import { apiMock, buildErrorBody, pressButton, renderScreen, setOnline } from '@/testing';
 
 import { StrategiesScreen } from '../StrategiesScreen';
@@ -164,4 +165,14 @@ test('a link to a deleted strategy says so', async () => {
   renderScreen(StrategyEditorScreen, { params: { strategyId: STRATEGY_ID } });
 
   expect(await screen.findByText('This strategy was deleted')).toBeOnTheScreen();
+});
+
+test('a covered editor with changes does not block a return to the tabs', async () => {
+  const { getCurrentRoute } = await openStrategy();
+  typeText('Name', 'Changed');
+  await act(async () => navigationRef.navigate('Paywall'));
+
+  await act(async () => navigationRef.navigate('Tabs', undefined, { pop: true }));
+
+  expect(getCurrentRoute().name).toBe('Tabs');
 });
