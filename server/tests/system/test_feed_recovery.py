@@ -1,4 +1,4 @@
-"""The real ingest process, killed, stalled, duplicated and cut off from its servers."""
+"""The real ingest process, killed, stalled and duplicated."""
 
 import os
 import signal
@@ -9,19 +9,19 @@ import pytest
 from sqlalchemy import create_engine, func, select
 from sqlalchemy.orm import Session
 
-from dev.databases import Storage
 from dev.paths import ROOT_DIRECTORY
 from dev.polling import wait_until
-from dev.private_servers import start_private_postgres, start_private_redis
 from dev.stack import start_temporary_stack
-from tests.support.feed import StandInExchange, list_stored_candles
+from tests.support.feed import StandInExchange
+from tests.system.assertions import assert_candles_match_the_exchange
 from wickline.engine.timeframes import DAY_MS, Timeframe
 from wickline.market.market_state import get_latest_market_state
-from wickline.market.models import Candle, Coin
+from wickline.market.models import Candle
 from wickline.market.snapshots import list_snapshots
 from wickline.market.status import get_feed_status
 
 CANDLES_PER_DAY = 48
+COIN_COUNT = 2
 
 
 class FeedStack:
@@ -52,18 +52,13 @@ class FeedStack:
         )
 
     def assert_candles_match_the_exchange(self):
-        with Session(self.engine) as session:
-            coins = session.scalars(select(Coin)).all()
-            assert len(coins) == 2
-            for coin in coins:
-                expected = self.exchange.list_closed_candles(coin.symbol, coin.backfill_start_time)
-                assert list_stored_candles(session, coin.symbol) == expected
+        assert_candles_match_the_exchange(self.engine, self.exchange, coin_count=COIN_COUNT)
 
 
 @contextmanager
-def start_feed_stack(environment, servers=None):
-    environment = {"DEV_MARKET_COIN_COUNT": "2", **environment}
-    with start_temporary_stack(["stand-ins", "ingest"], environment, servers=servers) as stack:
+def start_feed_stack(environment):
+    environment = {"DEV_MARKET_COIN_COUNT": str(COIN_COUNT), **environment}
+    with start_temporary_stack(["stand-ins", "ingest"], environment) as stack:
         feed = FeedStack(stack)
         try:
             yield feed
@@ -133,17 +128,3 @@ def test_process_refuses_to_start_on_another_feed(feed):
     assert process.returncode == 1
     assert "'real-exchange'" in output
     assert "Traceback" not in output
-
-
-def test_ingestion_survives_restarts_of_postgresql_and_redis():
-    with start_private_postgres() as postgres, start_private_redis() as redis:
-        servers = Storage(postgres.url, redis.url, "feed")
-        with start_feed_stack({"FEED_HISTORY_MONTHS": "2"}, servers) as feed:
-            feed.wait_for_history()
-            for server in (postgres, redis):
-                server.stop()
-                feed.exchange.close_candles(wait=False)
-                server.start()
-                feed.exchange.close_candles()
-
-            feed.assert_candles_match_the_exchange()

@@ -3,7 +3,7 @@
 from contextlib import closing
 
 import pytest
-from sqlalchemy import create_engine, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.databases import clear_redis_namespace
@@ -21,16 +21,13 @@ def stack():
 
 
 @pytest.fixture(scope="module")
-def database(stack):
-    engine = create_engine(stack.storage.database_url)
-    with Session(engine) as session:
-        create_coin(session)
-    yield engine
-    engine.dispose()
+def coin(database):
+    with Session(database) as session:
+        return create_coin(session)
 
 
 @pytest.fixture
-def client(stack, database):
+def client(stack, coin):
     with closing(stack.create_client()) as user_client:
         yield user_client
     stack.kill_process("jobs")
