@@ -3,7 +3,6 @@ import random
 import pytest
 
 from tests.factories.accounts import build_auth_headers, create_user
-from tests.factories.engine import generate_rules
 from tests.factories.market import (
     CANDLE_MS,
     DEFAULT_END_TIME,
@@ -14,14 +13,15 @@ from tests.factories.market import (
     generate_rows,
     set_market_time,
 )
-from tests.factories.strategies import build_condition, build_groups, create_live_strategy
+from tests.factories.rules import build_condition, build_groups, generate_rules
+from tests.factories.strategies import create_live_strategy
 from wickline.engine.rules import MarketFilters, SentimentFilter
 from wickline.engine.timeframes import HOUR_MS, floor_time
 from wickline.live.evaluation import evaluate_strategies
 from wickline.plans.limits import Plan
 
-ALWAYS_TRUE = build_groups([build_condition("close", "1h", "gt", 0)])
-ABOVE_100 = build_groups([build_condition("close", "1h", "gt", 100)])
+ALWAYS_TRUE = build_groups([build_condition("close", "gt", 0)])
+ABOVE_100 = build_groups([build_condition("close", "gt", 100)])
 
 
 @pytest.fixture
@@ -120,7 +120,7 @@ def test_matches_are_listed_by_rank_with_the_scanned_close(session, request_scan
 
 
 def test_cross_matches_at_its_own_close_only(session, request_scan):
-    crosses_100 = build_groups([build_condition("close", "1h", "crossesAbove", 100)])
+    crosses_100 = build_groups([build_condition("close", "crossesAbove", 100)])
     create_coin(session, candles=[99] * 4)
     matches = [request_scan(crosses_100).json()["symbols"]]
 
