@@ -1,5 +1,3 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { API_URL } from '../support/addresses';
 import { buildPeriodicRules, createBacktest } from '../support/backtests';
 import { captureScreen } from '../support/captureScreen';
@@ -7,21 +5,13 @@ import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { buildCondition } from '../support/strategies';
 import { signIn } from '../support/users';
+import { scrollToTop, stubResponse } from './staging';
 
 const COMPARISON_TIMEOUT = { timeout: 60_000 };
 const FAILED_JOB = {
   status: 'failed',
   error: 'The server was interrupted before it could finish. Try again.',
 };
-
-async function scrollToTop(locator: Locator): Promise<void> {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
-/** Answers with `json`, for job states that the server leaves too quickly to capture. */
-async function stubResponse(page: Page, path: string, json: object): Promise<void> {
-  await page.route(API_URL + path, (route) => route.fulfill({ json }));
-}
 
 test('result, its sheets and a trade', async ({ page, context, user }) => {
   const run = await createBacktest(user, {

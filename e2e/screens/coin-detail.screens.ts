@@ -2,9 +2,11 @@ import type { CoinDetail, CoinSummary } from '../../mobile/src/api/generated/typ
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { waitForChart } from '../support/chart';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { editResponse } from '../support/responses';
 import { signIn } from '../support/users';
+import { scrollToTop } from './staging';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -23,9 +25,9 @@ test('coin detail and its sheets', async ({ page, user }) => {
 
   await page.getByRole('button', { name: 'Chart options' }).click();
   await captureScreen(page, 'coin-detail-options');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await pressButton(page, 'Close');
 
-  await page.getByRole('heading', { name: /^Why/ }).evaluate((heading) => heading.scrollIntoView());
+  await scrollToTop(page.getByRole('heading', { name: /^Why/ }));
   await captureScreen(page, 'coin-detail-indicators');
 
   await page.getByRole('button', { name: 'About MACD histogram' }).click();

@@ -1,15 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import type { FinderJobResponse } from '../../mobile/src/api/generated/types.gen';
-import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { findMixedResult, submitSearch, waitForSearch } from '../support/finder';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/users';
+import { stubResponse } from './staging';
 
-/** Shows `job` in place of the stored one, for states that a real search rarely stays in. */
 async function showJob(page: Page, job: FinderJobResponse): Promise<void> {
-  await page.route(`${API_URL}/finder/jobs/${job.id}`, (route) => route.fulfill({ json: job }));
+  await stubResponse(page, `/finder/jobs/${job.id}`, job);
   await page.goto(`/finder/${job.id}`);
 }
 

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ScreenerRow, Timeframe } from '@/api/generated/types.gen';
-import { Row, Text, usePullToRefresh } from '@/components';
+import { usePullToRefresh } from '@/components';
 import { useFavorites } from '@/features/market/favorites';
 import { useLivePrices } from '@/features/market/livePrices';
-import { SampleDataTag } from '@/features/market/SampleDataTag';
-import { createThemedStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { CoinRow } from './CoinRow';
+import { ColumnHeadings } from './ColumnHeadings';
 import { EmptyList } from './EmptyList';
 import { MarketTiles } from './MarketTiles';
 import { buildPresetTemplate } from './scan/presets';
@@ -26,7 +26,6 @@ import {
   sortRows,
   type SortOrder,
 } from './selectRows';
-import { getSortName } from './SortButton';
 
 interface CoinListProps {
   rows: ScreenerRow[];
@@ -49,8 +48,9 @@ export function CoinList({
   onRefresh,
   notices,
 }: CoinListProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<ScreenerRow>>(null);
+  useScrollToTop(listRef);
   const refreshControl = usePullToRefresh(onRefresh);
   const [filters, setFilters] = useState(NO_ROW_FILTERS);
   const [sortOrder, setSortOrder] = useState<SortOrder>('rank');
@@ -89,8 +89,6 @@ export function CoinList({
           filters={filters}
           onFiltersChange={setFilters}
           counts={filtered.counts}
-          sortOrder={sortOrder}
-          onSortOrderChange={setSortOrder}
           scanButton={<ScanButton scan={scan} timeframe={timeframe} />}
         />
         {scan.active && (
@@ -101,13 +99,14 @@ export function CoinList({
             onCreateStrategy={createStrategy}
           />
         )}
-        <ColumnHeadings sortOrder={sortOrder} />
+        <ColumnHeadings sortOrder={sortOrder} onSortOrderChange={setSortOrder} />
       </View>
     </View>
   );
 
   return (
     <FlashList
+      ref={listRef}
       data={sortRows(filtered.rows, sortOrder, timeframe, prices)}
       keyExtractor={(row) => row.coin.symbol}
       renderItem={({ item: row }) => (
@@ -138,19 +137,7 @@ export function CoinList({
   );
 }
 
-function ColumnHeadings({ sortOrder }: { sortOrder: SortOrder }) {
-  const styles = useStyles();
-  return (
-    <Row justify="space-between" style={styles.headings}>
-      <Text variant="label">{sortOrder === 'rank' ? 'Coin · Trend' : getSortName(sortOrder)}</Text>
-      <SampleDataTag />
-      <Text variant="label">Price · 24h</Text>
-    </Row>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   controls: { gap: spacing.sm },
-  headings: { paddingBottom: 6, borderBottomWidth: 1, borderBottomColor: colors.divider },
-}));
+});

@@ -1,14 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useIsOnline } from '@/api';
 import type { ScreenerRow, Timeframe } from '@/api/generated/types.gen';
-import { Banner, Card, ProgressBar, Row, Text } from '@/components';
-import { usePricesUpdatedAt } from '@/features/market/livePrices';
+import { Banner } from '@/components';
+import { ProgressCard } from '@/features/jobs/ProgressCard';
 import { useIsStale, useMarketTime } from '@/features/market/marketTime';
+import { OfflinePricesBanner } from '@/features/market/OfflinePricesBanner';
 import { useMarket } from '@/features/market/queries';
 import { floorTime } from '@/features/market/timeframes';
-import { formatAsOf, formatPercent } from '@/formatting';
+import { formatAsOf } from '@/formatting';
 
 interface FeedNoticesProps {
   rowsQuery: UseQueryResult<ScreenerRow[]>;
@@ -22,7 +22,7 @@ export function FeedNotices({ rowsQuery, timeframe }: FeedNoticesProps) {
   const lastCloseTime = market.data?.lastCloseTime;
   const isFeedStale = useIsStale(lastCloseTime, timeframe) && !market.isStale;
 
-  if (!isOnline) return <OfflineNotice cachedAt={rowsQuery.dataUpdatedAt} />;
+  if (!isOnline) return <OfflinePricesBanner cachedAt={rowsQuery.dataUpdatedAt} />;
   if (rowsQuery.isError) {
     return (
       <Banner
@@ -36,20 +36,15 @@ export function FeedNotices({ rowsQuery, timeframe }: FeedNoticesProps) {
     return <StaleNotice closeTime={floorTime(lastCloseTime, timeframe)} />;
   }
   if (market.data?.historyReady === false) {
-    return <BackfillNotice progress={market.data.backfillProgress} />;
+    return (
+      <ProgressCard
+        title="Loading price history"
+        fraction={market.data.backfillProgress}
+        note="Prices are live. Each coin can be scanned and backtested once its history is in."
+      />
+    );
   }
   return null;
-}
-
-function OfflineNotice({ cachedAt }: { cachedAt: number }) {
-  const asOf = formatAsOf(usePricesUpdatedAt(cachedAt));
-  return (
-    <Banner
-      tone="warning"
-      icon={WifiOff}
-      message={`You're offline. Showing prices as of ${asOf}.`}
-    />
-  );
 }
 
 function StaleNotice({ closeTime }: { closeTime: number }) {
@@ -59,22 +54,5 @@ function StaleNotice({ closeTime }: { closeTime: number }) {
       tone="warning"
       message={`The market feed has stalled. Labels are as of ${asOf}, and alerts wait until it recovers.`}
     />
-  );
-}
-
-function BackfillNotice({ progress }: { progress: number }) {
-  return (
-    <Card>
-      <Row justify="space-between">
-        <Text variant="bodyStrong">Loading price history</Text>
-        <Text variant="dataSmall" color="textSecondary">
-          {formatPercent(100 * progress, 0)}
-        </Text>
-      </Row>
-      <ProgressBar fraction={progress} label="Price history loaded" />
-      <Text variant="caption" color="textSecondary">
-        Prices are live. Each coin can be scanned and backtested once its history is in.
-      </Text>
-    </Card>
   );
 }

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Timeframe } from '@/api/generated/types.gen';
-import { FilterPills, IconButton, playHaptic, Row, SearchField } from '@/components';
+import { FilterPills, IconButton, playHaptic, Row, SearchField, type Option } from '@/components';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
 import { spacing, useIsNarrowWindow } from '@/theme';
 
-import type { LabelFilter, RowFilters, SortOrder } from './selectRows';
-import { SortButton } from './SortButton';
+import type { LabelFilter, RowFilters } from './selectRows';
 
 interface ScreenerControlsProps {
   timeframe: Timeframe;
@@ -16,10 +15,14 @@ interface ScreenerControlsProps {
   filters: RowFilters;
   onFiltersChange: (filters: RowFilters) => void;
   counts: Record<LabelFilter, number>;
-  sortOrder: SortOrder;
-  onSortOrderChange: (order: SortOrder) => void;
   scanButton: ReactNode;
 }
+
+const LABEL_OPTIONS: Option<LabelFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'bullish', label: 'Bullish' },
+  { value: 'bearish', label: 'Bearish' },
+];
 
 export function ScreenerControls({
   timeframe,
@@ -27,66 +30,57 @@ export function ScreenerControls({
   filters,
   onFiltersChange,
   counts,
-  sortOrder,
-  onSortOrderChange,
   scanButton,
 }: ScreenerControlsProps) {
   const isNarrow = useIsNarrowWindow();
-  const timeframeSwitch = (
-    <TimeframeSwitch compact value={timeframe} onChange={onTimeframeChange} />
-  );
-  const iconButtons = (
-    <View style={styles.iconButtons}>
-      <IconButton
-        icon={Star}
-        label={filters.onlyFavorites ? 'Stop showing only favorites' : 'Show only favorites'}
-        isSelected={filters.onlyFavorites}
-        onPress={() => {
-          playHaptic('selection');
-          onFiltersChange({ ...filters, onlyFavorites: !filters.onlyFavorites });
-        }}
-      />
-      <SortButton value={sortOrder} onChange={onSortOrderChange} />
-    </View>
-  );
+  // In a narrow window the timeframe switch would leave room for three typed letters.
+  const isSearchExpanded = isNarrow && filters.searchText !== '';
+  const countedOptions = LABEL_OPTIONS.map(({ value, label }) => ({
+    value,
+    label: `${label} ${counts[value]}`,
+  }));
 
-  // In a narrow window the timeframe switch would leave the search field three letters.
   return (
-    <View>
-      <Row style={styles.searchRow}>
-        <View style={styles.fill}>
+    <View style={styles.controls}>
+      <Row>
+        <View style={styles.search}>
           <SearchField
-            label="Search coins"
+            label={isNarrow ? 'Search' : 'Search coins'}
             value={filters.searchText}
             onChangeText={(searchText) => onFiltersChange({ ...filters, searchText })}
           />
         </View>
-        {isNarrow ? iconButtons : timeframeSwitch}
+        {!isSearchExpanded && (
+          <TimeframeSwitch compact value={timeframe} onChange={onTimeframeChange} />
+        )}
       </Row>
       <Row gap="xs" justify="space-between">
-        <FilterPills<LabelFilter>
+        <FilterPills
           label="Trend"
-          options={[
-            { value: 'all', label: `All ${counts.all}` },
-            { value: 'bullish', label: `Bullish ${counts.bullish}` },
-            { value: 'bearish', label: `Bearish ${counts.bearish}` },
-          ]}
+          options={isNarrow ? LABEL_OPTIONS : countedOptions}
           value={filters.label}
           onChange={(label) => onFiltersChange({ ...filters, label })}
         />
-        {!isNarrow && iconButtons}
-      </Row>
-      <Row>
-        {isNarrow && timeframeSwitch}
-        <View style={styles.fill}>{scanButton}</View>
+        <View style={styles.iconButtons}>
+          <IconButton
+            icon={Star}
+            label={filters.onlyFavorites ? 'Stop showing only favorites' : 'Show only favorites'}
+            isSelected={filters.onlyFavorites}
+            onPress={() => {
+              playHaptic('selection');
+              onFiltersChange({ ...filters, onlyFavorites: !filters.onlyFavorites });
+            }}
+          />
+          {scanButton}
+        </View>
       </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  searchRow: { marginBottom: spacing.xs },
-  fill: { flex: 1 },
+  controls: { gap: spacing.xs },
+  search: { flex: 1 },
   // The negative margins align the circles, not their larger touch targets, with the edges.
   iconButtons: { flexDirection: 'row', marginHorizontal: -spacing.xs },
 });

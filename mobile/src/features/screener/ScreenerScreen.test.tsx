@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Dimensions, RefreshControl } from 'react-native';
 
 import { Sparkline } from '@/components/Sparkline';
 import { buildMarket } from '@/features/market/testing';
@@ -287,7 +287,7 @@ describe('states', () => {
     });
 
     expect(
-      screen.getByRole('progressbar', { name: 'Price history loaded' }),
+      screen.getByRole('progressbar', { name: 'Loading price history' }),
     ).toHaveAccessibilityValue({ now: 42 });
     expect(await findCoinRow('ETH')).toHaveAccessibleName(/history loading, 25%/);
   });
@@ -329,5 +329,22 @@ describe('states', () => {
     });
 
     expect(screen.queryByText('STALE')).toBeNull();
+  });
+});
+
+describe('in a narrow window', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('the search field replaces the timeframe switch until it is cleared', async () => {
+    await showScreener();
+
+    fireEvent.changeText(screen.getByLabelText('Search'), 'eth');
+    expect(screen.queryByRole('radio', { name: '4h' })).toBeNull();
+
+    await pressButton('Clear search');
+    expect(screen.getByRole('radio', { name: '4h' })).toBeVisible();
   });
 });

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { View } from 'react-native';
 
 import type { Timeframe } from '@/api/generated/types.gen';
 import {
   Banner,
-  OptionRow,
+  ListCard,
   playHaptic,
   SectionLabel,
   Sheet,
   SkeletonList,
   Text,
-  type SheetOption,
 } from '@/components';
 import { useAllowedTimeframes } from '@/features/market/timeframes';
 import { useStrategies } from '@/features/strategies/queries';
 
 import { PRESETS } from './presets';
+import { ScanOptionRow, type ScanOption } from './ScanOptionRow';
 import { describeEntryRules } from './useScan';
 
 interface ScanSheetProps {
@@ -28,11 +29,12 @@ interface ScanSheetProps {
 
 interface ScanOptionsProps {
   selectedId: string | undefined;
-  onPress: (option: SheetOption<string>) => void;
+  onPress: (option: ScanOption) => void;
 }
 
-const PRESET_OPTIONS = PRESETS.map(({ id, name, description }) => ({
+const PRESET_OPTIONS = PRESETS.map(({ id, name, description, icon }) => ({
   value: id,
+  icon,
   label: name,
   description,
 }));
@@ -40,7 +42,7 @@ const PRESET_OPTIONS = PRESETS.map(({ id, name, description }) => ({
 export function ScanSheet({ isOpen, onClose, timeframe, selectedId, onSelect }: ScanSheetProps) {
   const navigation = useNavigation();
 
-  function selectOption(option: SheetOption<string>): void {
+  function selectOption(option: ScanOption): void {
     playHaptic('selection');
     onClose();
     if (option.isLocked) navigation.navigate('Paywall', { reason: 'timeframe' });
@@ -49,7 +51,7 @@ export function ScanSheet({ isOpen, onClose, timeframe, selectedId, onSelect }: 
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Scan all coins">
-      <Text color="textSecondary">List the coins that meet a rule at the last close.</Text>
+      <Text color="textSecondary">Show the coins that match at the last close.</Text>
       <SectionLabel>Presets on {timeframe}</SectionLabel>
       <OptionGroup
         label="Presets"
@@ -81,6 +83,7 @@ function StrategyOptions(props: ScanOptionsProps) {
   }
   const options = strategies.map((strategy) => ({
     value: strategy.id,
+    icon: FlaskConical,
     label: strategy.name,
     description: describeEntryRules(strategy),
     isLocked: !allowedTimeframes.includes(strategy.timeframe),
@@ -93,17 +96,19 @@ function OptionGroup({
   options,
   selectedId,
   onPress,
-}: ScanOptionsProps & { label: string; options: SheetOption<string>[] }) {
+}: ScanOptionsProps & { label: string; options: ScanOption[] }) {
   return (
     <View role="radiogroup" aria-label={label}>
-      {options.map((option) => (
-        <OptionRow
-          key={option.value}
-          option={option}
-          isSelected={option.value === selectedId}
-          onPress={() => onPress(option)}
-        />
-      ))}
+      <ListCard>
+        {options.map((option) => (
+          <ScanOptionRow
+            key={option.value}
+            option={option}
+            isSelected={option.value === selectedId}
+            onPress={() => onPress(option)}
+          />
+        ))}
+      </ListCard>
     </View>
   );
 }

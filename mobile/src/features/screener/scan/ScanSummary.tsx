@@ -9,7 +9,7 @@ import { CoinPickerSheet } from '@/features/market/CoinPickerSheet';
 import { useMarketTime } from '@/features/market/marketTime';
 import { buildFilterClause, type Rules } from '@/features/rules';
 import { formatAsOf, formatCount } from '@/formatting';
-import { spacing, useIsNarrowWindow } from '@/theme';
+import { spacing } from '@/theme';
 
 import type { ActiveScan } from './useScan';
 
@@ -22,16 +22,17 @@ interface ScanSummaryProps {
 
 export function ScanSummary({ scan, result, onClear, onCreateStrategy }: ScanSummaryProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // The scan button names the scan, except in a narrow window.
-  const isNarrow = useIsNarrowWindow();
   return (
     <Card aria-label="Scan result" style={styles.card}>
       <Row align="flex-start">
         <View style={styles.text}>
-          {result && <MatchCount result={result} />}
-          <Text variant="caption" color="textSecondary">
-            {isNarrow ? `${scan.name}: ${scan.description}` : scan.description}
+          <Text role="heading" variant="bodyStrong" color="selection">
+            {scan.name}
           </Text>
+          <Text variant="caption" color="textSecondary">
+            {scan.description}
+          </Text>
+          {result && <MatchCount result={result} />}
           {result &&
             listCaveats(result, scan.rules).map((caveat) => (
               <Text key={caveat} variant="caption" color="warning">
@@ -71,7 +72,7 @@ function MatchCount({ result }: { result: ScanResult }) {
       : `${symbols.length} of ${formatCount(scannedCount, 'coin')} at the ` +
         `${formatAsOf(closeTime, marketTime)} close on ${timeframe}`;
   return (
-    <Text variant="bodyStrong" aria-live="polite">
+    <Text variant="caption" aria-live="polite">
       {text}
     </Text>
   );

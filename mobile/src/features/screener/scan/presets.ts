@@ -1,20 +1,28 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+
 import type {
   Comparator,
-  Condition,
   ConditionGroup,
   Direction,
   Indicator,
   Timeframe,
 } from '@/api/generated/types.gen';
+import type { IconComponent } from '@/components';
 import { getBaseAsset } from '@/features/market/symbols';
-import { NO_FILTERS, type Rules } from '@/features/rules';
+import { createCondition, NO_FILTERS, type Rules } from '@/features/rules';
 import type { StrategyTemplate } from '@/navigation/routes';
 
-type PresetCondition = Omit<Condition, 'timeframe'>;
+type PresetCondition = [Indicator, Comparator, Indicator | number];
 
 /** Entry rules without a timeframe: a preset follows the Screener's timeframe switch. */
 export interface Preset {
   id: string;
+  icon: IconComponent;
   name: string;
   description: string;
   direction: Direction;
@@ -35,73 +43,69 @@ const LABEL_CHECKS: [Indicator, number | Indicator][] = [
   ['rsi', 50],
 ];
 
-function buildCondition(
-  indicator: Indicator,
-  comparator: Comparator,
-  operand: number | Indicator,
-): PresetCondition {
-  return {
-    indicator,
-    comparator,
-    operand: typeof operand === 'number' ? { value: operand } : { indicator: operand },
-  };
-}
-
 /** A label has just appeared when all three of its checks hold and one of them has just crossed. */
 function buildLabelChangeGroups(crosses: Comparator, holds: Comparator): PresetCondition[][] {
   return LABEL_CHECKS.map(([crossingIndicator]) =>
-    LABEL_CHECKS.map(([indicator, operand]) =>
-      buildCondition(indicator, indicator === crossingIndicator ? crosses : holds, operand),
-    ),
+    LABEL_CHECKS.map(([indicator, operand]) => [
+      indicator,
+      indicator === crossingIndicator ? crosses : holds,
+      operand,
+    ]),
   );
 }
 
 export const PRESETS: readonly Preset[] = [
   {
     id: 'oversold',
+    icon: ArrowDownToLine,
     name: 'Oversold',
     description: 'RSI is below 30',
     direction: 'long',
-    groups: [[buildCondition('rsi', 'lt', 30)]],
+    groups: [[['rsi', 'lt', 30]]],
   },
   {
     id: 'overbought',
+    icon: ArrowUpToLine,
     name: 'Overbought',
     description: 'RSI is above 70',
     direction: 'short',
-    groups: [[buildCondition('rsi', 'gt', 70)]],
+    groups: [[['rsi', 'gt', 70]]],
   },
   {
     id: 'turnedBullish',
+    icon: TrendingUp,
     name: 'Just turned bullish',
-    description: "Bullish at the last close, and wasn't at the one before",
+    description: "Wasn't bullish one candle ago",
     direction: 'long',
     groups: buildLabelChangeGroups('crossesAbove', 'gt'),
   },
   {
     id: 'turnedBearish',
+    icon: TrendingDown,
     name: 'Just turned bearish',
-    description: "Bearish at the last close, and wasn't at the one before",
+    description: "Wasn't bearish one candle ago",
     direction: 'short',
     groups: buildLabelChangeGroups('crossesBelow', 'lt'),
   },
   {
     id: 'volumeSpike',
+    icon: ChartNoAxesColumnIncreasing,
     name: 'Volume spike',
-    description: 'Volume is over twice its 20-candle average',
+    description: 'Over twice the 20-candle average',
     direction: 'long',
-    groups: [[buildCondition('relativeVolume', 'gt', 2)]],
+    groups: [[['relativeVolume', 'gt', 2]]],
   },
   {
     id: 'strongTrend',
+    icon: ChevronsUp,
     name: 'Strong trend',
-    description: 'ADX is above 25, with the close above EMA 20 and EMA 20 above EMA 50',
+    description: 'ADX above 25, close > EMA 20 > EMA 50',
     direction: 'long',
     groups: [
       [
-        buildCondition('adx', 'gt', 25),
-        buildCondition('close', 'gt', 'ema20'),
-        buildCondition('ema20', 'gt', 'ema50'),
+        ['adx', 'gt', 25],
+        ['close', 'gt', 'ema20'],
+        ['ema20', 'gt', 'ema50'],
       ],
     ],
   },
@@ -109,7 +113,7 @@ export const PRESETS: readonly Preset[] = [
 
 export function buildPresetRules(preset: Preset, timeframe: Timeframe): Rules {
   const entryGroups: ConditionGroup[] = preset.groups.map((conditions) => ({
-    conditions: conditions.map((condition) => ({ ...condition, timeframe })),
+    conditions: conditions.map((condition) => createCondition(timeframe, ...condition)),
   }));
   return { direction: preset.direction, entryGroups, filters: NO_FILTERS, exits: DRAFT_EXITS };
 }

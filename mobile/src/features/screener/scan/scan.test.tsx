@@ -49,6 +49,7 @@ test('a preset lists its matches and says which scan is on', async () => {
 
   await waitForCoins(['SOL']);
   expect(screen.getByRole('button', { name: 'Scan: Oversold' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Oversold' })).toBeVisible();
   expect(screen.getByText(/^1 of 4 coins at the .* close on 1h$/)).toBeVisible();
 });
 

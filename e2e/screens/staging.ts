@@ -1,0 +1,12 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { API_URL } from '../support/addresses';
+
+export async function scrollToTop(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Answers with `json`, for job states that the server leaves too quickly to capture. */
+export async function stubResponse(page: Page, path: string, json: object): Promise<void> {
+  await page.route(API_URL + path, (route) => route.fulfill({ json }));
+}
