@@ -23,7 +23,7 @@ export function showToast(message: string, tone: Tone = 'neutral'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showRequestError(error: unknown): void {
+export function showRequestError(error: Error): void {
   // A plan limit opens the Paywall, which explains it.
   if (!isLimitError(error)) showToast(getErrorMessage(error), 'negative');
 }
