@@ -71,12 +71,16 @@ def load_series(session: Session, symbol: str) -> Candles:
 
 
 def warm_series_cache() -> None:
-    """Load the series of every ranked coin whose history is ready, one transaction per coin."""
+    """Load the series of every ranked coin whose history is ready, one transaction per coin.
+
+    A close or a comparison loads by ascending rank, so the descending order here shares the work
+    with one that is running and does not repeat it.
+    """
     with create_session() as session:
         symbols = session.scalars(
             select(Coin.symbol)
             .where(Coin.rank.is_not(None), Coin.history_ready)
-            .order_by(Coin.rank)
+            .order_by(Coin.rank.desc())
         ).all()
     for symbol in symbols:
         with create_session() as session:
