@@ -48,7 +48,7 @@ function useRunMutation<Request>(
 ): RunMutation<Request> {
   const queryClient = useQueryClient();
   const navigation = useNavigation();
-  return useMutation({
+  return useMutation<BacktestRun, Error, Request>({
     mutationFn: submitRequest,
     onSuccess(run) {
       queryClient.setQueryData(getRunQueryKey(run.id), run);

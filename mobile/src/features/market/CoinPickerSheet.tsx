@@ -33,23 +33,16 @@ interface CoinPickerSheetProps {
   onClose: () => void;
   onSelect: (symbol: string) => void;
   value?: string | null;
-  title?: string;
 }
 
-export function CoinPickerSheet({
-  isOpen,
-  onClose,
-  onSelect,
-  value,
-  title = 'Choose a coin',
-}: CoinPickerSheetProps) {
+export function CoinPickerSheet({ isOpen, onClose, onSelect, value }: CoinPickerSheetProps) {
   function selectCoin(symbol: string): void {
     playHaptic('selection');
     onClose();
     onSelect(symbol);
   }
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} scroll={false}>
+    <Sheet isOpen={isOpen} onClose={onClose} title="Choose a coin" scroll={false}>
       <CoinSearch value={value} onSelect={selectCoin} />
     </Sheet>
   );

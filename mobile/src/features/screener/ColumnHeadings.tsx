@@ -56,13 +56,13 @@ export function ColumnHeadings({ sortOrder, onSortOrderChange }: ColumnHeadingsP
 
 const useStyles = createThemedStyles((colors) => ({
   // The sort button's touch target takes up the gap above the row.
-  headings: { marginTop: -spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  headings: { marginTop: -spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
   sortButton: {
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: -spacing.xs,
+    marginVertical: -spacing.xs,
   },
 }));

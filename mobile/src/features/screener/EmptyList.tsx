@@ -1,4 +1,4 @@
-import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Funnel from 'lucide-react-native/icons/funnel';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +39,7 @@ export function EmptyList({
   if (scan.active && scanResult?.symbols.length === 0) {
     return (
       <EmptyState
-        icon={ScanSearch}
+        icon={Funnel}
         title="No coins match right now"
         message={`The scan runs again at each ${scanResult.timeframe} close.`}
         action={{ label: 'Show all coins', onPress: scan.clear }}

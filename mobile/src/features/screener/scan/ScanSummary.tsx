@@ -26,7 +26,7 @@ export function ScanSummary({ scan, result, onClear, onCreateStrategy }: ScanSum
     <Card aria-label="Scan result" style={styles.card}>
       <Row align="flex-start">
         <View style={styles.text}>
-          <Text role="heading" variant="bodyStrong" color="selection">
+          <Text role="heading" variant="bodyStrong">
             {scan.name}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -79,10 +79,11 @@ function MatchCount({ result }: { result: ScanResult }) {
 }
 
 function listCaveats(result: ScanResult, { filters, direction }: Rules): string[] {
-  const caveats = result.failedFilters.map(
-    (kind) =>
-      `It only enters while ${buildFilterClause(kind, filters, direction)}, which isn't the case now.`,
-  );
+  const caveats: string[] = [];
+  if (result.failedFilters.length > 0) {
+    const clauses = result.failedFilters.map((kind) => buildFilterClause(kind, filters, direction));
+    caveats.push(`It only enters while ${clauses.join(' and ')}, which isn't the case now.`);
+  }
   if (result.loadingCount > 0) {
     caveats.push(`Skipped ${formatCount(result.loadingCount, 'coin')} with history still loading.`);
   }

@@ -99,7 +99,7 @@ export const PRESETS: readonly Preset[] = [
     id: 'strongTrend',
     icon: ChevronsUp,
     name: 'Strong trend',
-    description: 'ADX above 25, close > EMA 20 > EMA 50',
+    description: 'ADX > 25, close > EMA 20 > EMA 50',
     direction: 'long',
     groups: [
       [

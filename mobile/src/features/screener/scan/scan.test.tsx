@@ -138,6 +138,18 @@ test('a market filter that blocks every entry is named', async () => {
   expect(await screen.findByText(/only enters while Bitcoin is trending up/)).toBeVisible();
 });
 
+test('several blocking filters share one sentence', async () => {
+  mockScanResult({ symbols: [], failedFilters: ['btcAgree', 'breadth'] });
+
+  await selectScan('Dip', [
+    buildStrategy({ name: 'Dip', filters: { ...NO_FILTERS, btcAgree: true, breadth: true } }),
+  ]);
+
+  expect(
+    await screen.findByText(/only enters while Bitcoin is trending up and most coins are bullish/),
+  ).toBeVisible();
+});
+
 test('skipped coins are counted with their reason', async () => {
   mockScanResult({ loadingCount: 2, staleCount: 1 });
 
