@@ -467,8 +467,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("alerts_pkey")),
         sa.UniqueConstraint(
             "strategy_id",
+            "timeframe",
             "candle_time",
-            name=op.f("alerts_strategy_id_candle_time_key"),
+            name=op.f("alerts_strategy_id_timeframe_candle_time_key"),
         ),
     )
     op.create_index(
