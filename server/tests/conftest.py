@@ -4,11 +4,14 @@ import secrets
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
+from pydantic import SecretStr
 
 from dev.databases import build_temporary_storage, clear_redis_namespace, provision_storage
 from dev.paths import ROOT_DIRECTORY
 from dev.prerequisites import require_storage
 from tests.factories.accounts import build_auth_headers, create_user
+from tests.support.channels import BRIDGE_SECRET, ChannelStandIns, create_channels_router
+from tests.support.servers import serve_router
 from wickline.api import create_app
 from wickline.core.database import create_session, get_engine
 from wickline.core.settings import Settings, get_settings
@@ -79,6 +82,27 @@ def user(session):
 @pytest.fixture
 def headers(user):
     return build_auth_headers(user)
+
+
+@pytest.fixture(scope="session")
+def channels_url():
+    with serve_router(create_channels_router()) as url:
+        yield url
+
+
+@pytest.fixture
+def channels(channels_url, override_settings):
+    """Point the server at the push and chat stand-ins, and return their control client."""
+    override_settings(
+        push_gateway_url=f"{channels_url}/push",
+        push_ios_topic="app.wickline",
+        chat_bridge_url=f"{channels_url}/chat/messages",
+        chat_bridge_secret=SecretStr(BRIDGE_SECRET),
+        chat_name="the test chat",
+    )
+    stand_ins = ChannelStandIns(channels_url)
+    with stand_ins.client:
+        yield stand_ins
 
 
 @pytest.fixture(scope="session")

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.alerts import create_alerts, create_device, link_chat, list_stored_alerts
-from tests.support.channels import run_deliveries, run_retries
+from tests.support.deliveries import run_deliveries, run_retries
 from tests.support.queue import run_queued_tasks, take_queued_tasks
 from wickline.accounts.models import PushPlatform, PushToken
 from wickline.adapters import notifications

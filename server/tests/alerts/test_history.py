@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.accounts import create_user
 from tests.factories.alerts import create_alerts, create_device
-from tests.support.channels import run_deliveries
+from tests.support.deliveries import run_deliveries
 
 
 def get_page(client, headers, **params):

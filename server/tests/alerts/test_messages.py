@@ -1,12 +1,14 @@
+from datetime import timedelta
 from decimal import Decimal
 
 from wickline.alerts.messages import build_notification
 from wickline.alerts.models import Alert
+from wickline.core.clock import get_wall_time
 
 
-def build_text(**values):
+def build_text(age=timedelta(0), **values):
     defaults = {"base": "ETH", "direction": "long", "kind": "entry", "strategy_name": "Dip"}
-    notification = build_notification(Alert(**defaults | values))
+    notification = build_notification(Alert(sent_at=get_wall_time() - age, **defaults | values))
     return notification.title, notification.body
 
 
@@ -35,3 +37,7 @@ def test_a_tiny_price_keeps_its_significant_digits():
 
 def test_a_late_alert_says_so():
     assert "late" in build_text(price=Decimal(100), is_late=True)[1]
+
+
+def test_an_alert_that_retries_delayed_says_that_it_is_late():
+    assert "late" in build_text(age=timedelta(minutes=16), price=Decimal(100))[1]

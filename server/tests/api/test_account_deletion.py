@@ -7,7 +7,7 @@ from tests.factories.backtests import complete_backtest, create_active_rules, po
 from tests.factories.finder import create_finder_job
 from tests.factories.market import create_coin
 from tests.factories.strategies import create_strategy
-from tests.support.channels import run_deliveries
+from tests.support.deliveries import run_deliveries
 from tests.support.queue import run_queued_tasks
 from wickline.accounts.models import PasswordReset
 from wickline.core.clock import get_wall_time

@@ -5,8 +5,8 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
-from tests.factories.engine import create_condition, create_rules
 from tests.factories.market import DEFAULT_END_TIME
+from tests.factories.rules import create_condition, create_rules
 from tests.factories.strategies import create_live_strategy, create_strategy
 from wickline.accounts.models import PushPlatform, PushToken
 from wickline.alerts.creation import lock_recipients, store_alerts

@@ -2,10 +2,7 @@ import pytest
 
 from tests.factories.alerts import QUIET_CANDLES
 from tests.factories.market import close_candle, create_coin
-from tests.support.channels import channels, channels_url
 from wickline.live.tasks import evaluate_coin
-
-__all__ = ["channels", "channels_url"]
 
 
 @pytest.fixture

@@ -15,7 +15,7 @@ from tests.factories.alerts import (
 )
 from tests.factories.market import DEFAULT_END_TIME, close_candle
 from tests.factories.strategies import create_strategy
-from tests.support.channels import run_deliveries
+from tests.support.deliveries import run_deliveries
 from tests.support.queue import run_queued_tasks
 from wickline.accounts.models import User
 from wickline.alerts.models import AlertChannel

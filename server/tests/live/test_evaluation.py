@@ -9,10 +9,10 @@ from tests.factories.alerts import (
     create_device,
     list_stored_alerts,
 )
-from tests.factories.engine import create_condition, create_rules
 from tests.factories.market import CANDLE_MS, DEFAULT_END_TIME, close_candle
+from tests.factories.rules import create_condition, create_rules
 from tests.factories.strategies import create_strategy
-from tests.support.channels import run_deliveries
+from tests.support.deliveries import run_deliveries
 from wickline.core.database import get_engine
 from wickline.engine.rules import Direction
 from wickline.live.models import LiveTrade
@@ -106,6 +106,22 @@ def test_going_live_starts_from_the_next_close(session, client, user, headers, e
     evaluate_candles(101, 102)
 
     assert [alert.price for alert in list_stored_alerts(session)] == [102]
+
+
+def test_an_edit_to_a_longer_timeframe_alerts_on_a_candle_with_the_same_open_time(
+    session, client, user, headers, evaluate_candles
+):
+    strategy = create_breakout_strategy(session, user, create_breakout_rules("1h"))
+    evaluate_candles(100, 100)
+    client.post(f"/strategies/{strategy.id}/pause", headers=headers).raise_for_status()
+    strategy.set_rules(strategy.symbol, create_breakout_rules("4h"))
+    session.commit()
+    client.post(f"/strategies/{strategy.id}/live", headers=headers).raise_for_status()
+
+    evaluate_candles(*[100] * 6)
+
+    candles = [(alert.timeframe, alert.candle_time) for alert in list_stored_alerts(session)]
+    assert candles == [("1h", DEFAULT_END_TIME), ("4h", DEFAULT_END_TIME)]
 
 
 def test_a_coin_that_is_still_loading_is_not_evaluated(session, user, coin, evaluate_candles):

@@ -17,13 +17,12 @@ from tests.factories.market import (
     create_market_state,
     set_market_time,
 )
+from tests.factories.rules import BTC_FILTER
 from tests.support.queue import run_queued_tasks, take_queued_tasks
 from wickline.core.queue import Queue
 from wickline.engine.labels import Trend
-from wickline.engine.rules import NO_FILTERS
 from wickline.live.tasks import enqueue_due_coins, evaluate_coin
 
-BTC_FILTER = NO_FILTERS.model_copy(update={"btc_agree": True})
 NEXT_STATE_TIME = DEFAULT_END_TIME + 8 * CANDLE_MS
 
 

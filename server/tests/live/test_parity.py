@@ -5,7 +5,6 @@ import random
 
 from sqlalchemy import select
 
-from tests.factories.engine import generate_rules
 from tests.factories.market import (
     CANDLE_MS,
     DEFAULT_END_TIME,
@@ -15,6 +14,7 @@ from tests.factories.market import (
     create_sentiment_reading,
     generate_rows,
 )
+from tests.factories.rules import generate_rules
 from tests.factories.strategies import create_live_strategy
 from wickline.alerts.models import Alert
 from wickline.core.database import get_engine

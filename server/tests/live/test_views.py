@@ -2,7 +2,6 @@ import pytest
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.alerts import create_breakout_rules, create_breakout_strategy
-from tests.factories.engine import create_condition, create_rules
 from tests.factories.market import (
     CANDLE_MS,
     DEFAULT_END_TIME,
@@ -10,8 +9,9 @@ from tests.factories.market import (
     create_sentiment_reading,
     set_market_time,
 )
-from tests.factories.strategies import build_condition, build_groups, build_rules, create_strategy
-from wickline.engine.rules import MarketFilters
+from tests.factories.rules import build_condition, build_groups, create_condition, create_rules
+from tests.factories.strategies import DEFAULT_RULES, build_strategy_body, create_strategy
+from wickline.engine.rules import MarketFilters, StrategyRules
 from wickline.plans.limits import Plan
 
 pytestmark = pytest.mark.usefixtures("coin")
@@ -136,7 +136,7 @@ def test_edited_rules_start_a_new_record(session, user, evaluate_candles, get_vi
     strategy = create_breakout_strategy(session, user)
     evaluate_candles(100, (100, 111, 100, 111))
 
-    strategy.set_rules(strategy.symbol, build_rules())
+    strategy.set_rules(strategy.symbol, DEFAULT_RULES)
     session.commit()
 
     record = get_view(strategy)["record"]
@@ -162,8 +162,9 @@ def test_another_users_strategy_is_not_found(session, client, user):
 
 
 def test_a_summary_counts_the_nearest_group_of_each_live_strategy(session, client, user, headers):
-    met, unmet = (build_condition("close", "1h", "gt", level) for level in (80, 99))
-    rules = build_rules(entryGroups=build_groups([met, unmet, unmet], [met, unmet]))
+    met, unmet = (build_condition("close", "gt", level) for level in (80, 99))
+    groups = build_groups([met, unmet, unmet], [met, unmet])
+    rules = StrategyRules.model_validate(build_strategy_body(entryGroups=groups))
     strategy = create_breakout_strategy(session, user, rules)
     create_strategy(session, user)
     create_breakout_strategy(session, create_user(session))

@@ -48,10 +48,3 @@ def post_json(url: str, content: bytes, headers: dict[str, str]) -> httpx2.Respo
         timeout=REQUEST_TIMEOUT_SECONDS,
     )
     return response.raise_for_status()
-
-
-def describe_request_error(error: Exception) -> str:
-    """Omit the exception's message: it holds the URL, which may contain credentials."""
-    if isinstance(error, httpx2.HTTPStatusError):
-        return f"HTTP {error.response.status_code}"
-    return type(error).__name__

@@ -55,9 +55,7 @@ def redeem_link_code(session: Session, *, chat_id: str, code: str) -> ChatLinkRe
 
 def unlink_chat(session: Session, user: User) -> None:
     lock_user(session, user)
-    user.chat_id = None
-    user.chat_link_code_hash = None
-    user.chat_link_expires_at = None
+    user.clear_chat_link()
     publish_channels_changed(session, user.id)
 
 

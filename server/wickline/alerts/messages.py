@@ -1,13 +1,17 @@
 """The text of an alert, the same on every channel."""
 
+from datetime import timedelta
 from decimal import Context, Decimal
 
 from wickline.adapters.notifications import Notification
 from wickline.alerts.models import Alert
+from wickline.core.clock import get_wall_time
 from wickline.engine.simulation import ExitReason
 
 PRICE_CONTEXT = Context(prec=8)
 LEVEL_CONTEXT = Context(prec=6)
+# Shorter than any bar, so that a retried entry that arrives after its exit is marked late.
+MAX_DELIVERY_DELAY = timedelta(minutes=15)
 
 EXIT_REASON_NAMES = {
     ExitReason.SIGNAL: "exit signal",
@@ -38,6 +42,6 @@ def build_notification(alert: Alert) -> Notification:
         sentences.append(f"{', '.join(levels).capitalize()}.")
     if alert.round_trip_pct is not None:
         sentences.append(f"Round trip {alert.round_trip_pct:+z.2f}%.")
-    if alert.is_late:
+    if alert.is_late or get_wall_time() - alert.sent_at > MAX_DELIVERY_DELAY:
         sentences.append("This alert is late, so the price may have moved.")
     return Notification(alert.id, alert.strategy_id, title, " ".join(sentences))

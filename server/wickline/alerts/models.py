@@ -32,7 +32,8 @@ class Alert(Base):
 
     __tablename__ = "alerts"
     __table_args__ = (
-        UniqueConstraint("strategy_id", "candle_time"),
+        # After an edit, a longer candle can have the open time of a shorter one that alerted.
+        UniqueConstraint("strategy_id", "timeframe", "candle_time"),
         Index(None, "user_id", "sequence"),
     )
 

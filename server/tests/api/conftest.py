@@ -1,3 +1,0 @@
-from tests.support.channels import channels, channels_url
-
-__all__ = ["channels", "channels_url"]
