@@ -1,5 +1,6 @@
 """The HTTP and WebSocket application."""
 
+import gc
 from collections.abc import Sequence
 
 import anyio
@@ -11,6 +12,7 @@ from wickline.accounts.router import router as accounts_router
 from wickline.alerts.router import router as alerts_router
 from wickline.backtests.router import router as backtests_router
 from wickline.comparisons.router import router as comparisons_router
+from wickline.core.cache_control import NoStoreMiddleware
 from wickline.core.error_handlers import register_error_handlers
 from wickline.core.errors import ErrorResponse
 from wickline.core.logs import configure_logging
@@ -69,6 +71,7 @@ def create_app() -> FastAPI:
     settings = get_settings()
     app = create_routed_app()
     app.state.session_semaphore = anyio.Semaphore(settings.database_pool_size)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.add_middleware(
         CORSMiddleware,
@@ -82,4 +85,7 @@ def create_app() -> FastAPI:
 def create_server_app() -> FastAPI:
     """The factory that each uvicorn process calls."""
     configure_logging()
-    return create_app()
+    app = create_app()
+    # A full collection would otherwise pause every request to walk the imported libraries.
+    gc.freeze()
+    return app

@@ -63,3 +63,7 @@ def test_optional_services_are_reported_as_absent_by_default(client):
     features = client.get("/features").json()
 
     assert features == {"socialLogin": None, "passwordReset": False, "store": False}
+
+
+def test_responses_forbid_http_caching(client, headers):
+    assert client.get("/me", headers=headers).headers["Cache-Control"] == "no-store"
