@@ -10,6 +10,8 @@ from uuid import UUID
 import httpx2
 
 REQUEST_TIMEOUT_SECONDS = 5.0
+# Below the 5 s after which many servers close an idle connection, which would fail a request.
+CONNECTION_LIMITS = httpx2.Limits(keepalive_expiry=2)
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,7 +38,7 @@ def get_ssl_context() -> ssl.SSLContext:
 @cache
 def get_http_client(thread_id: int) -> httpx2.Client:
     """Return the client of one thread. A shared pool scans all its connections on each request."""
-    return httpx2.Client(verify=get_ssl_context())
+    return httpx2.Client(verify=get_ssl_context(), limits=CONNECTION_LIMITS)
 
 
 def post_json(url: str, content: bytes, headers: dict[str, str]) -> httpx2.Response:
