@@ -39,5 +39,5 @@ def test_a_late_alert_says_so():
     assert "late" in build_text(price=Decimal(100), is_late=True)[1]
 
 
-def test_an_alert_that_retries_delayed_says_that_it_is_late():
+def test_a_message_delayed_by_retries_is_marked_late():
     assert "late" in build_text(age=timedelta(minutes=16), price=Decimal(100))[1]

@@ -1,7 +1,6 @@
-"""Builders of candles and rules: handwritten, seeded and recorded."""
+"""Builders of candles: handwritten, seeded and recorded."""
 
 import os
-import random
 from collections.abc import Sequence
 from dataclasses import replace
 from functools import cache
@@ -12,18 +11,6 @@ import numpy as np
 
 from wickline.engine.candles import Candles
 from wickline.engine.metrics import Metrics
-from wickline.engine.rules import (
-    NO_FILTERS,
-    Comparator,
-    Condition,
-    ConditionGroup,
-    Direction,
-    Exits,
-    Indicator,
-    MarketFilters,
-    StrategyRules,
-    Unit,
-)
 from wickline.engine.timeframes import DAY_MS, Timeframe
 
 # 2022-01-01 00:00 UTC, a boundary of every timeframe.
@@ -32,7 +19,6 @@ TWO_YEAR_CANDLE_COUNT = 35_040
 MARKET_DATA_DIRECTORY = (
     Path(os.environ["DEV_MARKET_DATA_DIR"]) if os.environ.get("DEV_MARKET_DATA_DIR") else None
 )
-OPERAND_RANGES = {Unit.OSCILLATOR: (20, 80), Unit.RATIO: (0.5, 2), Unit.MACD: (0, 0)}
 
 
 def create_candles(
@@ -101,82 +87,6 @@ def load_recorded_candles(symbol: str) -> Candles:
     candles = read_candle_file(path, Timeframe.THIRTY_MINUTES)
     gap_indexes = np.flatnonzero(candles.open_time[1:] - candles.close_time[:-1] > DAY_MS)
     return candles[gap_indexes[-1] + 1 :] if len(gap_indexes) else candles
-
-
-def create_condition(
-    indicator: str, comparator: str, operand: float | str, timeframe: str = "1h"
-) -> Condition:
-    """Return a condition; a string `operand` names an indicator."""
-    return Condition.model_validate(
-        {
-            "indicator": indicator,
-            "timeframe": timeframe,
-            "comparator": comparator,
-            "operand": {"indicator" if isinstance(operand, str) else "value": operand},
-        }
-    )
-
-
-def create_rules(
-    *conditions: Condition,
-    direction: Direction = Direction.LONG,
-    filters: MarketFilters = NO_FILTERS,
-    exit_conditions: Sequence[Condition] = (),
-    **exit_limits: Any,
-) -> StrategyRules:
-    """Return rules with one entry group of `conditions`, and at most one exit group."""
-    exit_groups = [ConditionGroup(conditions=list(exit_conditions))] if exit_conditions else []
-    return StrategyRules(
-        direction=direction,
-        entry_groups=[ConditionGroup(conditions=list(conditions))],
-        filters=filters,
-        exits=Exits(conditions=exit_groups, **exit_limits),
-    )
-
-
-def generate_condition(generator: random.Random, timeframes: Sequence[Timeframe]) -> Condition:
-    """Return a condition that does not depend on the price scale."""
-    indicator = generator.choice([item for item in Indicator if item is not Indicator.VOLUME])
-    peers = [item for item in Indicator if item.unit is indicator.unit and item is not indicator]
-    operand: float | str
-    if indicator.unit is Unit.PRICE or (peers and generator.random() < 0.3):
-        operand = generator.choice(peers)
-    else:
-        operand = round(generator.uniform(*OPERAND_RANGES[indicator.unit]), 1)
-    comparator = generator.choice(list(Comparator))
-    return create_condition(indicator, comparator, operand, generator.choice(timeframes))
-
-
-def generate_rules(
-    generator: random.Random, timeframes: Sequence[Timeframe] = tuple(Timeframe)
-) -> StrategyRules:
-    """Return valid rules without market filters, drawing on every indicator and exit."""
-
-    def generate_groups(count: int) -> list[ConditionGroup]:
-        return [
-            ConditionGroup(
-                conditions=[
-                    generate_condition(generator, timeframes)
-                    for _ in range(generator.randint(1, 2))
-                ]
-            )
-            for _ in range(count)
-        ]
-
-    limits: dict[str, Any] = {
-        "take_profit_pct": round(generator.uniform(0.3, 5), 1),
-        "stop_loss_pct": round(generator.uniform(0.3, 5), 1),
-        "trailing_pct": round(generator.uniform(0.3, 5), 1),
-        "max_bars": generator.randint(1, 30),
-    }
-    exit_groups = generate_groups(generator.randint(0, 1))
-    names = generator.sample(list(limits), generator.randint(0 if exit_groups else 1, len(limits)))
-    return StrategyRules(
-        direction=generator.choice(list(Direction)),
-        entry_groups=generate_groups(generator.randint(1, 2)),
-        filters=NO_FILTERS,
-        exits=Exits(conditions=exit_groups, **{name: limits[name] for name in names}),
-    )
 
 
 def inject_volume_effect(candles: Candles, seed: int, gain_pct: float) -> Candles:

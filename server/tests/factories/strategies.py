@@ -1,19 +1,6 @@
+from tests.factories.rules import build_condition, build_groups
 from wickline.engine.rules import StrategyRules
 from wickline.strategies.models import Strategy, StrategyStatus
-
-
-def build_condition(indicator="rsi", timeframe="1h", comparator="lt", operand=30):
-    """Return a condition's JSON. `operand` is a number or an indicator's identifier."""
-    return {
-        "indicator": indicator,
-        "timeframe": timeframe,
-        "comparator": comparator,
-        "operand": {"indicator" if isinstance(operand, str) else "value": operand},
-    }
-
-
-def build_groups(*condition_lists):
-    return [{"conditions": conditions} for conditions in condition_lists]
 
 
 def build_strategy_body(**overrides):
@@ -25,10 +12,6 @@ def build_strategy_body(**overrides):
         "filters": {"btcAgree": False, "sentiment": "any", "breadth": False},
         "exits": {"conditions": [], "takeProfitPct": 4, "stopLossPct": 2},
     } | overrides
-
-
-def build_rules(**overrides):
-    return StrategyRules.model_validate(build_strategy_body(**overrides))
 
 
 DEFAULT_RULES = StrategyRules.model_validate(build_strategy_body())
