@@ -23,7 +23,7 @@ import {
   filterRows,
   isSortedByChange,
   NO_ROW_FILTERS,
-  sortRows,
+  sortScreenerRows,
   type SortOrder,
 } from './selectRows';
 
@@ -107,7 +107,7 @@ export function CoinList({
   return (
     <FlashList
       ref={listRef}
-      data={sortRows(filtered.rows, sortOrder, timeframe, prices)}
+      data={sortScreenerRows(filtered.rows, sortOrder, timeframe, prices)}
       keyExtractor={(row) => row.coin.symbol}
       renderItem={({ item: row }) => (
         <CoinRow

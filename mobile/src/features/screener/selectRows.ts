@@ -52,7 +52,7 @@ export function isSortedByChange(order: SortOrder): boolean {
 }
 
 /** `rank` keeps the given order: the server's ranking, or a search's best match first. */
-export function sortRows(
+export function sortScreenerRows(
   rows: readonly ScreenerRow[],
   order: SortOrder,
   timeframe: Timeframe,
