@@ -72,6 +72,7 @@ def print_addresses(host: str, *, has_app: bool) -> None:
     print("\n".join(lines), flush=True)
 
 
+@handle_stop_signals()
 def start_development(app: bool = True) -> None:
     server_ports = [PORTS.api, PORTS.stand_ins, PORTS.identity, PORTS.smtp]
     require_free_ports([*server_ports, PORTS.app] if app else server_ports)
@@ -91,5 +92,4 @@ def start_development(app: bool = True) -> None:
 
 
 if __name__ == "__main__":
-    with handle_stop_signals():
-        typer.run(start_development)
+    typer.run(start_development)
