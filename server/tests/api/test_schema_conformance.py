@@ -17,6 +17,7 @@ from tests.factories.backtests import complete_backtest, create_active_rules
 from tests.factories.finder import create_finder_job
 from tests.factories.market import create_coin, create_market_state
 from tests.factories.strategies import create_live_strategy
+from wickline.api import create_app
 from wickline.plans.limits import Plan
 
 schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
@@ -29,6 +30,12 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
+
+
+@pytest.fixture(scope="module")
+def app(storage):
+    """Schemathesis starts and stops the application's lifespan, so it can't share `client`'s."""
+    return create_app()
 
 
 @pytest.fixture
@@ -61,7 +68,7 @@ def substitute_values(case, values):
 
 @schema.parametrize()
 @settings(max_examples=20, suppress_health_check=list(HealthCheck))
-def test_responses_follow_the_schema(case, client, headers, existing_values):
-    case.call_and_validate(app=client.app, headers=headers, checks=CHECKS)
+def test_responses_follow_the_schema(case, app, headers, existing_values):
+    case.call_and_validate(app=app, headers=headers, checks=CHECKS)
     substitute_values(case, existing_values)
-    case.call_and_validate(app=client.app, headers=headers, checks=CHECKS)
+    case.call_and_validate(app=app, headers=headers, checks=CHECKS)
