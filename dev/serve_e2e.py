@@ -31,9 +31,7 @@ def export_web_app(output_directory: str) -> None:
 def serve_e2e() -> None:
     require_storage(get_development_storage())
     with start_temporary_stack(ports=PORTS) as stack, tempfile.TemporaryDirectory() as directory:
-        subprocess.run(
-            [sys.executable, "-m", "dev.logins"], env=os.environ | stack.environment, check=True
-        )
+        stack.create_test_logins()
         export_web_app(directory)
         stack.wait_for_history()
         stack.commands["web"] = [sys.executable, "-m", "dev.serve_web", directory, str(PORTS.app)]

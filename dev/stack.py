@@ -144,6 +144,11 @@ class Stack:
             interval_seconds=0.5,
         )
 
+    def create_test_logins(self) -> None:
+        # The server's code reads its settings from the environment, hence a process of its own.
+        command = [sys.executable, "-m", "dev.logins"]
+        subprocess.run(command, cwd=ROOT_DIRECTORY, env=os.environ | self.environment, check=True)
+
     def create_client(self, plan: str = "free") -> httpx2.Client:
         """Register a new user on `plan`, and return an API client that is signed in as them."""
         client = httpx2.Client(base_url=self.api_url, timeout=60)

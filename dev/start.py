@@ -2,8 +2,6 @@
 
 import os
 import socket
-import subprocess
-import sys
 
 import psutil
 import typer
@@ -79,9 +77,7 @@ def start_development(app: bool = True) -> None:
     # Only a phone needs the servers on the local network.
     host = os.environ.get("DEV_HOST") or (find_network_host() if app else LOOPBACK_HOST)
     stack = create_stack(host)
-    subprocess.run(
-        [sys.executable, "-m", "dev.logins"], env=os.environ | stack.environment, check=True
-    )
+    stack.create_test_logins()
     stack.commands["expo"] = EXPO_COMMAND
     try:
         stack.start_processes([*PROCESS_NAMES, "expo"] if app else PROCESS_NAMES)
