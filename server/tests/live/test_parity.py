@@ -2,6 +2,7 @@
 
 import os
 import random
+from contextlib import closing
 
 from sqlalchemy import select
 
@@ -16,8 +17,8 @@ from tests.factories.market import (
 )
 from tests.factories.rules import generate_rules
 from tests.factories.strategies import create_live_strategy
+from tests.live.evaluation_process import EvaluationProcess
 from wickline.alerts.models import Alert
-from wickline.core.database import get_engine
 from wickline.engine.arrays import convert_to_decimal
 from wickline.engine.backtest import Window, run_backtest
 from wickline.engine.labels import Trend
@@ -27,13 +28,13 @@ from wickline.engine.simulation import ExitReason, PositionPhase
 from wickline.engine.timeframes import DAY_MS, Timeframe
 from wickline.ingest.pruning import prune_snapshots
 from wickline.live.models import LiveTrade
-from wickline.live.tasks import evaluate_coin
 from wickline.market.market_state import load_market_history
 from wickline.market.series import load_series
 
 SYMBOL = "ETHUSDT"
 SEED = 1
 STRATEGY_COUNT = int(os.environ.get("PARITY_STRATEGY_COUNT", "40"))
+RESTART_COUNT = max(1, STRATEGY_COUNT // 20)
 # Enough for EMA 200 on 4h.
 HISTORY_CANDLE_COUNT = 1700
 LIVE_CANDLE_COUNT = 288
@@ -71,8 +72,9 @@ def store_random_market(session, generator, close_time):
         )
 
 
-def replay_candles(session, generator, rows):
+def replay_candles(session, generator, rows, process):
     """Feed `rows` one at a time, with missing candles, lost and repeated tasks, and restarts."""
+    restart_indexes = {len(rows) * n // (RESTART_COUNT + 1) for n in range(1, RESTART_COUNT + 1)}
     batch = []
     for index, row in enumerate(rows, start=1):
         # Two successive candles are never missing, so no longer candle closes late.
@@ -80,16 +82,17 @@ def replay_candles(session, generator, rows):
         if batch[-1] is not None:
             close_candles(session, SYMBOL, batch)
             batch = []
+        if index in restart_indexes:
+            process.kill_and_restart()
         if generator.random() < 0.7:
-            evaluate_coin(SYMBOL)
+            process.run_evaluation()
         store_random_market(session, generator, DEFAULT_END_TIME + index * CANDLE_MS)
         if generator.random() < 0.3:
-            evaluate_coin(SYMBOL)
+            process.run_evaluation()
         if generator.random() < 0.05:
             prune_snapshots(session)
             session.commit()
-            get_engine().dispose()
-    evaluate_coin(SYMBOL)
+    process.run_evaluation()
 
 
 def describe_trade(trade):
@@ -109,7 +112,8 @@ def test_live_trades_equal_the_backtests_trades(session, user):
         for _ in range(STRATEGY_COUNT)
     ]
 
-    replay_candles(session, generator, rows[HISTORY_CANDLE_COUNT:])
+    with closing(EvaluationProcess(SYMBOL)) as process:
+        replay_candles(session, generator, rows[HISTORY_CANDLE_COUNT:], process)
 
     series, market = CoinSeries(load_series(session, SYMBOL)), load_market_history(session)
     window = Window(DEFAULT_END_TIME, coin.last_close_time)
