@@ -9,6 +9,8 @@ import pytest
 from dev.databases import get_development_storage
 from dev.private_servers import start_private_redis
 from dev.stack import PROCESS_NAMES, start_temporary_stack
+from tests.factories.finder import SEARCH_BODY
+from tests.support.jobs import submit_backtest
 from tests.system.traders import wait_for_result
 from wickline.alerts.delivery import BATCH_SIZE
 from wickline.engine.timeframes import HOUR_MS
@@ -140,29 +142,31 @@ def test_platinum_alerts_are_delivered_first_from_a_backlog(
     assert len(tokens) == BATCH_SIZE + 30
 
 
-def test_an_alert_is_delivered_while_every_job_thread_is_busy(stack, exchange, create_trader):
+def test_an_alert_is_delivered_while_a_backtest_and_a_search_occupy_every_job_thread(
+    stack, exchange, create_trader
+):
     trader = create_trader("platinum")
     trader.start_strategies(1)
-    draft_id = trader.create_strategy()
-    runs = [
-        trader.client.post(path, json=body).raise_for_status().json()
-        for path, body in [
-            ("/backtests", {"strategyId": draft_id, "months": 1}),
-            ("/finder/jobs", {"symbol": "ETHUSDT", "direction": "long", "timeframe": "4h"}),
-        ]
+    search = trader.client.post("/finder/jobs", json=SEARCH_BODY | {"timeframe": "4h"})
+    job_paths = [
+        submit_backtest(trader.client, trader.create_strategy(), 1),
+        f"/finder/jobs/{search.raise_for_status().json()['id']}",
     ]
 
-    # The backtest cannot store its result while its strategy is locked, so it keeps running.
+    # This lock lets a worker claim and compute a job but not store its result, so it keeps running.
     with connect_to_database(stack) as connection:
-        connection.execute("SELECT 1 FROM strategies WHERE id = %s FOR NO KEY UPDATE", [draft_id])
-        stack.commands["jobs"].append("--threads=1")
+        connection.execute("SELECT 1 FROM backtest_runs, finder_jobs FOR KEY SHARE")
+        stack.commands["jobs"].append("--threads=2")
         stack.start_process("jobs")
-        wait_for_blocked_statement(stack, "UPDATE strategies SET last_backtest")
+        wait_for_blocked_statement(stack, "SELECT backtest_runs.")
+        wait_for_blocked_statement(stack, "SELECT finder_jobs.")
         exchange.close_candles()
         trader.wait_for_alerts(1)
 
-        assert trader.client.get(f"/backtests/{runs[0]['id']}").json()["status"] == "running"
+        statuses = [trader.client.get(path).json()["status"] for path in job_paths]
     stack.kill_process("jobs")
+
+    assert statuses == ["running", "running"]
 
 
 def test_a_coin_with_a_zero_price_and_a_delisting_does_not_stop_other_alerts(
