@@ -3,9 +3,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
 
-from dev.polling import wait_until
 from tests.factories.alerts import (
     create_breakout_rules,
     create_breakout_strategy,
@@ -16,6 +14,7 @@ from tests.factories.alerts import (
 from tests.factories.market import DEFAULT_END_TIME, close_candle
 from tests.factories.strategies import create_strategy
 from tests.support.deliveries import run_deliveries
+from tests.support.locks import run_blocked_actions
 from tests.support.queue import run_queued_tasks
 from wickline.accounts.models import User
 from wickline.alerts.models import AlertChannel
@@ -29,11 +28,6 @@ from wickline.strategies.activation import activate_strategy, pause_strategies
 from wickline.strategies.models import PauseReason
 from wickline.strategies.service import delete_strategy, lock_strategy
 
-COUNT_LOCK_WAITS = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
 
 @pytest.fixture
 def strategy(session, user, coin):
@@ -43,19 +37,10 @@ def strategy(session, user, coin):
     return live_strategy
 
 
-def count_lock_waits():
-    with get_engine().connect() as connection:
-        return connection.scalar(COUNT_LOCK_WAITS)
-
-
 def run_during_evaluation(action):
     """Start `action` while an evaluation is uncommitted, and commit once it waits for a lock."""
-    with ThreadPoolExecutor(1) as executor:
-        with open_transaction() as worker_session:
-            evaluate_strategies(worker_session, "ETHUSDT")
-            future = executor.submit(action)
-            wait_until(count_lock_waits, "the action waits for the evaluation")
-        return future.result()
+    [result] = run_blocked_actions(lambda session: evaluate_strategies(session, "ETHUSDT"), action)
+    return result
 
 
 def test_a_close_that_reaches_two_workers_and_a_restart_alerts_once(

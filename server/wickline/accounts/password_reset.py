@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from wickline.accounts.codes import generate_code, hash_code
 from wickline.accounts.models import PasswordReset, PushToken, User
 from wickline.accounts.passwords import hash_password
-from wickline.accounts.service import disconnect_sockets, find_password_user, lock_user
+from wickline.accounts.service import disconnect_sockets, select_password_user
 from wickline.adapters.mail import send_mail
 from wickline.core.clock import get_wall_time
 from wickline.core.errors import InvalidFieldError, UnavailableError
@@ -16,11 +16,15 @@ from wickline.core.settings import get_settings
 CODE_LIFETIME_MINUTES = 15
 
 
+def lock_password_user(session: Session, email: str) -> User | None:
+    return session.scalar(select_password_user(email).with_for_update(key_share=True))
+
+
 def create_reset_code(session: Session, email: str) -> str | None:
     """Replace the account's reset code. Return None when `email` has no password account."""
     if get_settings().smtp_host is None:
         raise UnavailableError("not_configured", "Password reset isn't available on this server.")
-    user = find_password_user(session, email)
+    user = lock_password_user(session, email)
     if user is None:
         return None
     code = generate_code()
@@ -70,10 +74,7 @@ def revoke_access(session: Session, user: User) -> None:
 
 
 def reset_password(session: Session, *, email: str, code: str, password: str) -> User:
-    user = find_password_user(session, email)
-    if user is not None:
-        # The reload also shows a chat that was linked since the row was read.
-        lock_user(session, user)
+    user = lock_password_user(session, email)
     if user is None or not consume_reset_code(session, user, code):
         raise InvalidFieldError("code", "This code is wrong or has expired.")
     user.password_hash = hash_password(password)

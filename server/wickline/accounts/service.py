@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,8 +11,12 @@ from wickline.core.errors import ConflictError, UnauthorizedError
 from wickline.core.events import publish_after_commit
 
 
+def select_password_user(email: str) -> Select[User]:
+    return select(User).where(User.email == email, User.password_hash.is_not(None))
+
+
 def find_password_user(session: Session, email: str) -> User | None:
-    return session.scalar(select(User).where(User.email == email, User.password_hash.is_not(None)))
+    return session.scalar(select_password_user(email))
 
 
 def register_user(session: Session, *, email: str, password: str) -> User:
@@ -36,7 +40,10 @@ def authenticate_password(session: Session, *, email: str, password: str) -> Use
 
 
 def lock_user(session: Session, user: User) -> None:
-    """Reload `user` and hold its row until commit, to serialize checks of the plan's limits."""
+    """Reload `user` and hold its row until commit. Call it before locking any row of that user.
+
+    This serializes the user's writes: checks of the plan's limits, and deletions that cascade.
+    """
     session.flush()
     token_version = user.token_version
     # FOR NO KEY UPDATE doesn't block inserts of rows that reference the user.
@@ -57,5 +64,6 @@ def disconnect_sockets(session: Session, user: User) -> None:
 
 def delete_user(session: Session, user: User) -> None:
     """Delete `user` and, by cascade, every row of theirs. Queued tasks then find nothing to do."""
+    lock_user(session, user)
     session.delete(user)
     disconnect_sockets(session, user)

@@ -6,6 +6,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session, selectinload
 
 from wickline.accounts.models import User
+from wickline.accounts.service import lock_user
 from wickline.alerts import schemas
 from wickline.alerts.events import publish_alerts_changed
 from wickline.alerts.models import Alert
@@ -47,6 +48,7 @@ def count_unread_alerts(session: Session, user: User) -> int:
 
 def mark_read_through(session: Session, user: User, alert_id: UUID) -> None:
     """Mark `alert_id` and all older alerts as read. Newer ones, not yet shown, stay unread."""
+    lock_user(session, user)
     sequence = get_alert_sequence(session, user, alert_id)
     changed_user_ids = session.scalars(
         update(Alert)

@@ -13,14 +13,14 @@ router = APIRouter(prefix="/me/favorites", tags=["favorites"])
 @router.get("")
 def list_favorites(session: DatabaseSession, user: CurrentUser) -> list[str]:
     """The symbols of the user's favorite coins."""
-    return list_favorite_symbols(session, user.id)
+    return list_favorite_symbols(session, user)
 
 
 @router.put("/{symbol}", status_code=HTTPStatus.NO_CONTENT)
 def put_favorite(symbol: Symbol, session: DatabaseSession, user: CurrentUser) -> None:
-    add_favorite(session, user.id, symbol)
+    add_favorite(session, user, symbol)
 
 
 @router.delete("/{symbol}", status_code=HTTPStatus.NO_CONTENT)
 def delete_favorite(symbol: Symbol, session: DatabaseSession, user: CurrentUser) -> None:
-    remove_favorite(session, user.id, symbol)
+    remove_favorite(session, user, symbol)

@@ -52,6 +52,9 @@ def pause_strategies(
     session: Session, reason: PauseReason, *criteria: ColumnElement[bool]
 ) -> list[Strategy]:
     """Pause the live strategies that match `criteria`. Open positions end without a result."""
+    # An account's deletion locks its strategies in any order, so it must not start meanwhile.
+    is_owner = User.id.in_(select(Strategy.user_id).where(IS_LIVE, *criteria))
+    session.execute(select(User.id).where(is_owner).with_for_update(read=True, key_share=True))
     strategies = list(session.scalars(select_for_update().where(IS_LIVE, *criteria)))
     for strategy in strategies:
         strategy.status = StrategyStatus.PAUSED

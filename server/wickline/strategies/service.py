@@ -39,7 +39,8 @@ def get_strategy(session: Session, user: User, strategy_id: UUID) -> Strategy:
 
 
 def lock_strategy(session: Session, user: User, strategy_id: UUID) -> Strategy:
-    """Return the strategy, holding its row lock until commit."""
+    """Return the strategy, holding its owner's row lock and its own until commit."""
+    lock_user(session, user)
     statement = select_for_update().where(Strategy.id == strategy_id, Strategy.user_id == user.id)
     return _require_owner(session.scalar(statement), user)
 
