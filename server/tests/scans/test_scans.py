@@ -11,9 +11,10 @@ from tests.factories.market import (
     create_market_state,
     create_sentiment_reading,
     generate_rows,
+    set_feed_state,
     set_market_time,
 )
-from tests.factories.rules import build_condition, build_groups, generate_rules
+from tests.factories.rules import BTC_FILTER, build_condition, build_groups, generate_rules
 from tests.factories.strategies import create_live_strategy
 from wickline.engine.rules import MarketFilters, SentimentFilter
 from wickline.engine.timeframes import HOUR_MS, floor_time
@@ -173,6 +174,24 @@ def test_failed_market_filters_are_named(
     result = request_scan(ALWAYS_TRUE, direction=direction, filters=filters).json()
 
     assert (result["symbols"], result["failedFilters"]) == (expected_symbols, expected_failures)
+
+
+def test_filters_are_not_judged_before_the_market_state_of_the_close(session, request_scan):
+    create_coin(session)
+    create_market_state(session, DEFAULT_END_TIME - 4 * HOUR_MS)
+
+    response = request_scan(ALWAYS_TRUE, filters=BTC_FILTER.model_dump(mode="json"))
+
+    assert (response.status_code, response.json()["code"]) == (409, "market_state_pending")
+
+
+def test_filters_are_not_judged_during_the_backfill(session, request_scan):
+    create_coin(session)
+    set_feed_state(session, history_ready=False)
+
+    response = request_scan(ALWAYS_TRUE, filters=BTC_FILTER.model_dump(mode="json"))
+
+    assert (response.status_code, response.json()["code"]) == (409, "history_loading")
 
 
 def test_scan_before_the_first_ingestion_is_empty(request_scan):

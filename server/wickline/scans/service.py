@@ -8,6 +8,7 @@ import numpy as np
 from cachetools import LRUCache, cached
 from sqlalchemy.orm import Session
 
+from wickline.core.errors import ConflictError
 from wickline.engine.conditions import ConditionEvaluator
 from wickline.engine.filters import FilterKind, evaluate_filters
 from wickline.engine.rules import ConditionGroup
@@ -18,6 +19,7 @@ from wickline.market.latest_snapshots import list_ranked_snapshots
 from wickline.market.market_state import load_market_history
 from wickline.market.models import Snapshot
 from wickline.market.snapshot_series import restore_indicators
+from wickline.market.status import require_market_history
 from wickline.market.versions import get_snapshots_version
 from wickline.scans.schemas import ScanRequest, ScanResult
 
@@ -98,6 +100,12 @@ def _list_failed_filters(session: Session, scan: ScanRequest, close_time: int) -
     if not scan.filters.is_active:
         return []
     market = load_market_history(session, from_time=close_time)
+    if len(market.state_close_time) == 0:
+        require_market_history(session)
+        raise ConflictError(
+            "market_state_pending",
+            "The market data for this close is still arriving. Try again in a moment.",
+        )
     results = evaluate_filters(scan.filters, scan.direction, market, np.array([close_time]))
     return [kind for kind, passes in results.items() if not passes[0]]
 
