@@ -78,6 +78,19 @@ def test_a_time_exit_quotes_the_close_and_trades_at_the_next_open(session, user,
     assert (trade.entry_price, trade.exit_price) == (101, 97)
 
 
+def test_a_pause_between_an_exit_alert_and_its_fill_records_no_trade(
+    session, client, user, headers, evaluate_candles
+):
+    strategy = create_breakout_strategy(session, user, create_breakout_rules(max_bars=1))
+    evaluate_candles(100, 101)
+
+    client.post(f"/strategies/{strategy.id}/pause", headers=headers).raise_for_status()
+    evaluate_candles(97)
+
+    assert [alert.kind for alert in list_stored_alerts(session)] == ["entry", "exit"]
+    assert session.scalars(select(LiveTrade)).all() == []
+
+
 def test_a_tiny_price_is_stored_exactly(session, user, evaluate_candles):
     rules = create_rules(create_condition("close", "lt", 1, "30m"), max_bars=5)
     create_breakout_strategy(session, user, rules)
