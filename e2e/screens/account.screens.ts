@@ -60,6 +60,9 @@ test('settings', async ({ page, user }) => {
 
   await pressButton(page, 'Licences');
   await captureScreen(page, 'licences');
+
+  await page.getByRole('button', { name: /^@expo-google-fonts\/inter/ }).click();
+  await captureScreen(page, 'licence-text');
 });
 
 test('paywall', async ({ page, user }) => {

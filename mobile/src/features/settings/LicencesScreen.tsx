@@ -1,33 +1,65 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ChartAttribution } from '@/chart/ChartAttribution';
-import { Card, ListCard, ListRow, Screen, SectionLabel, StackHeader } from '@/components';
+import {
+  Card,
+  Divider,
+  ListRow,
+  Screen,
+  SectionLabel,
+  Sheet,
+  StackHeader,
+  Text,
+} from '@/components';
 import { spacing } from '@/theme';
 
-const SOFTWARE_BY_LICENCE = {
-  MIT: 'React, React Native, Expo, React Navigation, TanStack Query and Form, Zustand, Zod, axios, date-fns, jwt-decode, uuid, FlashList, Bottom Sheet, Reanimated, Gesture Handler, Keyboard Controller and the React Native community modules',
-  'Apache 2.0': 'Lightweight Charts, Fuse.js',
-  ISC: 'Lucide icons',
-  'SIL Open Font License 1.1': 'Inter, JetBrains Mono',
-};
+import packageLicences from './generated/licences.json';
+
+type PackageLicence = (typeof packageLicences)[number];
 
 export function LicencesScreen() {
+  const [selected, setSelected] = useState<PackageLicence | null>(null);
   return (
-    <Screen header={<StackHeader title="Licences" />}>
+    <Screen header={<StackHeader title="Licences" />} scroll={false}>
+      <FlatList
+        data={packageLicences}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={item.licence}
+            // A few packages name their licence and publish no file with its text.
+            onPress={item.text ? () => setSelected(item) : undefined}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={ListHeader}
+        contentContainerStyle={styles.content}
+      />
+      {selected && (
+        <Sheet isOpen onClose={() => setSelected(null)} title={selected.name}>
+          <Text color="textSecondary">{selected.text}</Text>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+function ListHeader() {
+  return (
+    <View style={styles.header}>
       <SectionLabel>Charts</SectionLabel>
       <Card style={styles.attribution}>
         <ChartAttribution />
       </Card>
       <SectionLabel>Open-source software</SectionLabel>
-      <ListCard>
-        {Object.entries(SOFTWARE_BY_LICENCE).map(([licence, software]) => (
-          <ListRow key={licence} title={licence} subtitle={software} />
-        ))}
-      </ListCard>
-    </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: { gap: spacing.md },
   attribution: { paddingHorizontal: 0, paddingVertical: spacing.sm },
 });
