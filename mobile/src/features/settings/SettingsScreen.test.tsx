@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getUserStorageKey, useSessionStore } from '@/session';
 import { apiMock, buildAccount, pressButton, renderScreen, setOnline, USER_ID } from '@/testing';
@@ -41,6 +42,17 @@ test('signing out works offline', async () => {
   await pressButton('Sign out');
 
   expect(useSessionStore.getState().session).toBeNull();
+});
+
+test('an offline sign-out warns on Android only that alerts can still arrive', async () => {
+  renderScreen(SettingsScreen);
+  setOnline(false);
+
+  await pressButton('Sign out');
+
+  expect(screen.queryAllByText(/can still reach this phone/)).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });
 
 test('deleting the account erases its data on the device', async () => {

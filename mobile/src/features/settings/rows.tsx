@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import { ConfirmDialog, ListRow, OptionSheet, Sheet, Text } from '@/components';
@@ -74,7 +75,15 @@ export function DisclaimerRow() {
   );
 }
 
+function describeSignOut(isOnline: boolean): string {
+  // iOS unregisters from push on the device, whereas Android needs the network to do so.
+  return Platform.OS === 'android' && !isOnline
+    ? "Your live strategies keep running. Because you're offline, their alerts can still reach this phone until you next open Wickline with a connection."
+    : 'Your live strategies keep running, but this device stops receiving their alerts.';
+}
+
 export function SignOutRow() {
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -87,7 +96,7 @@ export function SignOutRow() {
       <ConfirmDialog
         isOpen={isConfirming}
         title="Sign out?"
-        message="Your live strategies keep running, but this device stops receiving their alerts."
+        message={describeSignOut(isOnline)}
         confirmLabel="Sign out"
         onConfirm={() => endSession('signedOut')}
         onCancel={() => setIsConfirming(false)}
