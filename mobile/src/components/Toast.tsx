@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -36,6 +37,8 @@ export function hideToast(): void {
 export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(insets.bottom + BOTTOM_CLEARANCE, keyboardHeight + spacing.md);
   const isCovered = useModalStack(({ modals }) => !isInModal && modals.length > 0);
   const toast = useToastStore((state) => (isCovered ? null : state.toast));
 
@@ -46,7 +49,7 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+    <View role="status" style={[styles.host, { bottom }]}>
       {toast && (
         <View style={styles.toast}>
           {toast.tone !== 'neutral' && <StatusDot tone={toast.tone} />}
