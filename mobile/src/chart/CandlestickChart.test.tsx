@@ -102,6 +102,15 @@ test('holds the touch only while the page handles a gesture', () => {
   expect(getWebViewProps().nestedScrollEnabled).toBe(false);
 });
 
+test('keeps the identity of dataDetectorTypes, whose change the iOS WebView warns about', () => {
+  renderChart();
+  const { dataDetectorTypes } = getWebViewProps();
+
+  sendFromPage({ type: 'ready' });
+
+  expect(getWebViewProps().dataDetectorTypes).toBe(dataDetectorTypes);
+});
+
 test('loads no address but its own page', () => {
   renderChart();
   const { onShouldStartLoadWithRequest } = getWebViewProps();

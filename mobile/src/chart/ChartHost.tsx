@@ -10,6 +10,8 @@ const PAGE_URL = 'about:blank';
 // The WebView opens any URL outside this list in the browser, so every URL is let through to
 // onShouldStartLoadWithRequest, which refuses all but the page itself.
 const ALL_ORIGINS = ['*'];
+// iOS warns when this prop changes identity.
+const NO_DATA_DETECTORS: ['none'] = ['none'];
 
 export function ChartHost({ ref, label, onMessage }: ChartHostProps) {
   const webViewRef = useRef<WebView>(null);
@@ -48,7 +50,7 @@ export function ChartHost({ ref, label, onMessage }: ChartHostProps) {
       textZoom={100}
       allowFileAccess={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       domStorageEnabled={false}
       thirdPartyCookiesEnabled={false}
     />
