@@ -1,5 +1,6 @@
 import { useForm } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { getFieldError } from '@/api';
 import { Button, Row, Screen, showToast, StackHeader, Text, TextField } from '@/components';
@@ -56,6 +57,7 @@ function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }) {
 function NewPasswordStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const requestCode = useRequestResetCode();
   const resetPassword = useResetPassword();
+  const passwordInput = useRef<TextInput>(null);
   const form = useForm({
     defaultValues: { code: '', password: '' },
     canSubmitWhenInvalid: true,
@@ -82,12 +84,16 @@ function NewPasswordStep({ email, onChangeEmail }: { email: string; onChangeEmai
             value={state.value}
             onChangeText={handleChange}
             error={state.meta.errors[0] ?? getFieldError(resetPassword.error, 'code')}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => passwordInput.current?.focus()}
           />
         )}
       </form.Field>
       <form.Field name="password" validators={{ onSubmit: validateNewPassword }}>
         {({ state, handleChange }) => (
           <PasswordField
+            ref={passwordInput}
             label="New password"
             isNew
             value={state.value}
