@@ -58,7 +58,7 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-export function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
+function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
   const styles = useStyles();
   return (
     <Touchable

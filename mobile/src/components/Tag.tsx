@@ -15,12 +15,18 @@ interface TagProps {
   'aria-label'?: string;
 }
 
-export function Tag({ label, tone = 'neutral', icon, hasDot, 'aria-label': spoken }: TagProps) {
+export function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  hasDot,
+  'aria-label': accessibleLabel,
+}: TagProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   return (
     <View
-      {...(spoken && { accessible: true, role: 'img', 'aria-label': spoken })}
+      {...(accessibleLabel && { accessible: true, role: 'img', 'aria-label': accessibleLabel })}
       style={[styles.tag, { backgroundColor: colors[background] }]}
     >
       {hasDot && <StatusDot tone={tone} />}

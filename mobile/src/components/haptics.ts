@@ -1,10 +1,9 @@
 import * as Haptics from 'expo-haptics';
 
-export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
+type HapticKind = 'selection' | 'success' | 'error';
 
 const NOTIFICATION_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,
-  warning: Haptics.NotificationFeedbackType.Warning,
   error: Haptics.NotificationFeedbackType.Error,
 };
 

@@ -15,7 +15,7 @@ export interface Push {
   getPermission(): Promise<PushPermission>;
   /** Shows the system's prompt, which appears only while the permission is undetermined. */
   requestPermission(): Promise<PushPermission>;
-  /** Opens the place where the user can reverse a denial. */
+  /** Opens the system's settings for the app, where the user can reverse a denial. */
   openSettings(): Promise<void>;
   /** Requires the permission, and may require the network. */
   getToken(): Promise<PushTokenRegistration>;

@@ -14,7 +14,7 @@ const TICK_WEIGHTS = {
   year: 8,
 };
 
-/** Weighs a candle by the largest boundary of local time between its predecessor and it. */
+/** Returns the weight of the largest local-time boundary between `previousTime` and `time`. */
 export function getTickWeight(time: number, previousTime: number): number {
   const date = new Date(time);
   const previous = new Date(previousTime);

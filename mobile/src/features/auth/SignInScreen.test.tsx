@@ -15,7 +15,7 @@ function renderSignIn(features = {}) {
   return renderScreen(SignInScreen, { account: null });
 }
 
-function submit(buttonName, email, password) {
+function submitCredentials(buttonName, email, password) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
@@ -29,7 +29,7 @@ test('signing in starts a session and stores its token', async () => {
   apiMock.onPost('/auth/login').reply(200, { accessToken });
   renderSignIn();
 
-  submit('Sign in', 'trader@example.com', 'correct horse');
+  submitCredentials('Sign in', 'trader@example.com', 'correct horse');
 
   await waitFor(() => expect(useSessionStore.getState().session?.userId).toBe(USER_ID));
   expect(await readToken()).toBe(accessToken);
@@ -39,7 +39,7 @@ test('spaces are trimmed from the email and kept in the password', async () => {
   apiMock.onPost('/auth/login').reply(200, { accessToken });
   renderSignIn();
 
-  submit('Sign in', ' Trader@example.com ', ' spaced password ');
+  submitCredentials('Sign in', ' Trader@example.com ', ' spaced password ');
 
   await waitFor(() => expect(useSessionStore.getState().session).not.toBeNull());
   expect(JSON.parse(apiMock.history.post[0].data)).toEqual({
@@ -55,7 +55,7 @@ test('a wrong password shows the reason and keeps the typed email', async () => 
     .reply(401, buildErrorBody({ code: 'invalid_credentials', message }));
   renderSignIn();
 
-  submit('Sign in', 'trader@example.com', 'wrong password');
+  submitCredentials('Sign in', 'trader@example.com', 'wrong password');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('trader@example.com');
@@ -64,7 +64,7 @@ test('a wrong password shows the reason and keeps the typed email', async () => 
 test('an empty form names both missing fields and sends nothing', async () => {
   renderSignIn();
 
-  submit('Sign in', '', '');
+  submitCredentials('Sign in', '', '');
 
   expect(await screen.findByText('Enter your email.')).toBeOnTheScreen();
   expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
@@ -74,10 +74,10 @@ test('an empty form names both missing fields and sends nothing', async () => {
 test('a corrected form can be submitted', async () => {
   apiMock.onPost('/auth/login').reply(200, { accessToken });
   renderSignIn();
-  submit('Sign in', 'trader', 'correct horse');
+  submitCredentials('Sign in', 'trader', 'correct horse');
   await screen.findByText('Enter an email like name@example.com.');
 
-  submit('Sign in', 'trader@example.com', 'correct horse');
+  submitCredentials('Sign in', 'trader@example.com', 'correct horse');
 
   await waitFor(() => expect(useSessionStore.getState().session).not.toBeNull());
 });
@@ -86,7 +86,7 @@ test('registration refuses a short password', async () => {
   renderSignIn();
   selectRegistration();
 
-  submit('Create account', 'trader@example.com', 'short');
+  submitCredentials('Create account', 'trader@example.com', 'short');
 
   expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ test('registration accepts a password of 128 emoji', async () => {
   renderSignIn();
   selectRegistration();
 
-  submit('Create account', 'trader@example.com', '🔑'.repeat(128));
+  submitCredentials('Create account', 'trader@example.com', '🔑'.repeat(128));
 
   await waitFor(() => expect(useSessionStore.getState().session).not.toBeNull());
 });

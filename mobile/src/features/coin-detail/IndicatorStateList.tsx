@@ -34,10 +34,10 @@ function capitalizeText(text: string): string {
 
 function IndicatorStateRow(props: IndicatorState & { candle: ChartCandle }) {
   const { name, value, state, color, lessons, candle } = props;
-  const spokenText = `${value === null ? name : `${name} ${value}`} – ${state}`;
+  const accessibleLabel = `${value === null ? name : `${name} ${value}`} – ${state}`;
   return (
     <Row gap="lg" style={styles.row}>
-      <Row accessible role="group" aria-label={spokenText} style={styles.fill}>
+      <Row accessible role="group" aria-label={accessibleLabel} style={styles.fill}>
         <View style={styles.fill}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color={color}>

@@ -22,7 +22,7 @@ interface StateRule {
   warmUpCount: number;
   /** Whether the indicator is undefined without trades, rather than without movement. */
   needsVolume?: boolean;
-  read: (value: number, candle: ChartCandle) => Reading;
+  readValue: (value: number, candle: ChartCandle) => Reading;
 }
 
 export interface IndicatorState extends Reading {
@@ -84,38 +84,38 @@ function readRelativeVolume(ratio: number): Reading {
 }
 
 const STATE_RULES: StateRule[] = [
-  { indicator: 'rsi', warmUpCount: 15, read: (rsi) => readOscillator(rsi, 30, 70) },
+  { indicator: 'rsi', warmUpCount: 15, readValue: (rsi) => readOscillator(rsi, 30, 70) },
   {
     indicator: 'macdHist',
     lessons: ['macd', 'macdSignal', 'macdHist'],
     warmUpCount: 34,
-    read: readMomentum,
+    readValue: readMomentum,
   },
   {
     indicator: 'stochK',
     name: 'Stochastic RSI',
     lessons: ['stochK', 'stochD'],
     warmUpCount: 32,
-    read: (stochK) => readOscillator(stochK, 20, 80),
+    readValue: (stochK) => readOscillator(stochK, 20, 80),
   },
-  { indicator: 'adx', warmUpCount: 28, read: readTrendStrength },
-  { indicator: 'ema20', warmUpCount: 20, read: readAverage },
-  { indicator: 'ema50', warmUpCount: 50, read: readAverage },
-  { indicator: 'ema200', warmUpCount: 200, read: readAverage },
+  { indicator: 'adx', warmUpCount: 28, readValue: readTrendStrength },
+  { indicator: 'ema20', warmUpCount: 20, readValue: readAverage },
+  { indicator: 'ema50', warmUpCount: 50, readValue: readAverage },
+  { indicator: 'ema200', warmUpCount: 200, readValue: readAverage },
   {
     indicator: 'bbMid',
     name: 'Bollinger',
     lessons: ['bbUpper', 'bbMid', 'bbLower'],
     warmUpCount: 20,
-    read: readBands,
+    readValue: readBands,
   },
-  { indicator: 'vwap', warmUpCount: 1, needsVolume: true, read: readAverage },
+  { indicator: 'vwap', warmUpCount: 1, needsVolume: true, readValue: readAverage },
   {
     indicator: 'relativeVolume',
     lessons: ['volume', 'relativeVolume'],
     warmUpCount: 21,
     needsVolume: true,
-    read: readRelativeVolume,
+    readValue: readRelativeVolume,
   },
 ];
 
@@ -136,6 +136,6 @@ export function listIndicatorStates(candle: ChartCandle, candleCount: number): I
       return { name, lessons, value, state, color: 'textTertiary' };
     }
     const formattedValue = formatIndicatorValue(indicator, value);
-    return { name, lessons, value: formattedValue, ...rule.read(value, candle) };
+    return { name, lessons, value: formattedValue, ...rule.readValue(value, candle) };
   });
 }

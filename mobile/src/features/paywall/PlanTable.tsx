@@ -50,7 +50,7 @@ export function PlanTable({ plans, highlightedPlan }: PlanTableProps) {
         ))}
       </View>
       {FEATURES.map(({ name, getValue }) => {
-        const spokenValues = plans.map(
+        const valueDescriptions = plans.map(
           ({ plan, limits }) => `${PLAN_NAMES[plan]} ${describeValue(getValue(limits))}`,
         );
         return (
@@ -58,7 +58,7 @@ export function PlanTable({ plans, highlightedPlan }: PlanTableProps) {
             key={name}
             accessible
             role="img"
-            aria-label={`${name}: ${spokenValues.join(', ')}`}
+            aria-label={`${name}: ${valueDescriptions.join(', ')}`}
             style={styles.row}
           >
             <Text

@@ -59,7 +59,7 @@ function TrendTile({ state }: StateProps) {
   );
 }
 
-function getMoodName(fearGreed: number): string {
+function getSentimentName(fearGreed: number): string {
   if (fearGreed < FEAR_BELOW) return 'Fear';
   return fearGreed > GREED_ABOVE ? 'Greed' : 'Neutral';
 }
@@ -76,7 +76,9 @@ function SentimentTile({ sentiment }: { sentiment: SentimentSummary | null | und
     <MetricTile
       label="Sentiment"
       value={
-        sentiment ? `${sentiment.fearGreed} ${getMoodName(sentiment.fearGreed)}` : MISSING_VALUE
+        sentiment
+          ? `${sentiment.fearGreed} ${getSentimentName(sentiment.fearGreed)}`
+          : MISSING_VALUE
       }
       explanation={`${explanation}\n\n${source}`}
     >
