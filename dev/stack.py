@@ -82,12 +82,15 @@ class Stack:
         self._processes: dict[str, subprocess.Popen[bytes]] = {}
 
     def start_process(self, name: str) -> None:
-        # A session of its own lets one signal reach the process and its children.
+        command = self.commands[name]
         self._processes[name] = subprocess.Popen(
-            self.commands[name],
+            command,
             cwd=ROOT_DIRECTORY,
             env=os.environ | self.environment,
             stdin=subprocess.DEVNULL,
+            # Workers log to standard error; their standard output holds Celery's shutdown banner.
+            stdout=subprocess.DEVNULL if "worker" in command else None,
+            # A session of its own lets one signal reach the process and its children.
             start_new_session=True,
         )
 
@@ -133,12 +136,13 @@ class Stack:
 
     def fetch_health(self) -> dict[str, Any]:
         self.require_running_processes()
-        health: dict[str, Any] = httpx2.get(f"{self.api_url}/health", timeout=30).json()
+        response = httpx2.get(f"{self.api_url}/health", timeout=30).raise_for_status()
+        health: dict[str, Any] = response.json()
         return health
 
     def wait_for_history(self, timeout_seconds: float = 900) -> None:
         wait_until(
-            lambda: self.fetch_health().get("historyReady"),
+            lambda: self.fetch_health()["historyReady"],
             "the backfill is complete",
             timeout_seconds=timeout_seconds,
             interval_seconds=0.5,

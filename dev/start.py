@@ -2,17 +2,17 @@
 
 import os
 import socket
+import time
+from contextlib import suppress
 
+import httpx2
 import psutil
 import typer
 
 from dev.databases import get_development_storage, prepare_database
-from dev.environment import (
-    DEVELOPMENT_PORTS,
-    LOOPBACK_HOST,
-    build_environment,
-)
+from dev.environment import DEVELOPMENT_PORTS, LOOPBACK_HOST, build_environment
 from dev.lifecycle import handle_stop_signals, supervise_stack
+from dev.logins import EMAILS_BY_PLAN, TEST_PASSWORD
 from dev.paths import get_state_directory
 from dev.prerequisites import require_free_ports, require_storage
 from dev.stack import PROCESS_NAMES, Stack
@@ -22,6 +22,9 @@ PORTS = DEVELOPMENT_PORTS
 ALL_INTERFACES = "0.0.0.0"
 VIRTUAL_INTERFACE_PREFIXES = ("lo", "docker", "br-", "bridge", "veth", "virbr", "utun", "tun")
 EXPO_COMMAND = ["npm", "exec", "--workspace=dev/app", "--", "expo", "start", f"--port={PORTS.app}"]
+EXPO_STATUS_URL = f"http://localhost:{PORTS.app}/status"
+PROGRESS_STEP_PCT = 20
+PROGRESS_INTERVAL_SECONDS = 1
 
 
 def find_network_host() -> str:
@@ -46,6 +49,7 @@ def create_stack(host: str) -> Stack:
     if not os.environ.get("EXCHANGE_ID"):
         defaults |= build_feed_environment(PORTS.stand_ins_url, defaults | os.environ)
     defaults |= {
+        "LOG_LEVEL": "WARNING",
         "EXPO_OFFLINE": "1",
         "EXPO_NO_TELEMETRY": "1",
         "REACT_NATIVE_PACKAGER_HOSTNAME": host,
@@ -65,9 +69,26 @@ def print_addresses(host: str, *, has_app: bool) -> None:
         *(app_lines if has_app else []),
         f"  API            http://localhost:{PORTS.api}",
         f"  Control page   http://localhost:{PORTS.stand_ins}",
-        "  Test logins    dev/README.md\n",
+        f"  Test logins    {', '.join(EMAILS_BY_PLAN.values())}",
+        f"  Password       {TEST_PASSWORD}\n",
     ]
     print("\n".join(lines), flush=True)
+
+
+def report_backfill(stack: Stack) -> None:
+    """Print a line per `PROGRESS_STEP_PCT` of the backfill, and return when it is complete."""
+    next_pct = 0
+    while True:
+        with suppress(httpx2.HTTPError):
+            health = stack.fetch_health()
+            if health["historyReady"]:
+                break
+            pct = min(int(100 * health["backfillProgress"]), 99)
+            if pct >= next_pct:
+                print(f"Loading the price history: {pct}%", flush=True)
+                next_pct = pct - pct % PROGRESS_STEP_PCT + PROGRESS_STEP_PCT
+        time.sleep(PROGRESS_INTERVAL_SECONDS)
+    print(f"The price history of {health['readyCoinCount']} coins is loaded.", flush=True)
 
 
 @handle_stop_signals()
@@ -76,12 +97,16 @@ def start_development(app: bool = True) -> None:
     require_free_ports([*server_ports, PORTS.app] if app else server_ports)
     # Only a phone needs the servers on the local network.
     host = os.environ.get("DEV_HOST") or (find_network_host() if app else LOOPBACK_HOST)
+    print("Starting Wickline...", flush=True)
     stack = create_stack(host)
     stack.create_test_logins()
     stack.commands["expo"] = EXPO_COMMAND
     try:
         stack.start_processes([*PROCESS_NAMES, "expo"] if app else PROCESS_NAMES)
+        if app:
+            stack.wait_for_url(EXPO_STATUS_URL)
         print_addresses(host, has_app=app)
+        report_backfill(stack)
         supervise_stack(stack)
     finally:
         stack.stop_processes()
