@@ -34,7 +34,10 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> No
     """Serve the HTTP API and the WebSocket."""
     import uvicorn
 
-    get_settings()
+    from wickline.ingest.feed_identity import exit_on_feed_mismatch
+
+    configure_logging()
+    exit_on_feed_mismatch()
     uvicorn.run(
         "wickline.api:create_server_app",
         factory=True,

@@ -2,7 +2,8 @@ import pytest
 
 from tests.factories.market import DEFAULT_END_TIME, set_feed_state
 from wickline.core.settings import load_settings
-from wickline.ingest.feed_state import FeedMismatchError, get_feed_state, register_feed
+from wickline.ingest.feed_identity import FeedMismatchError
+from wickline.ingest.feed_state import get_feed_state, register_feed
 from wickline.ingest.sentiment import store_sentiment
 from wickline.ingest.settings import IngestSettings
 from wickline.market.models import SentimentReading

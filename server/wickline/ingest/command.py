@@ -7,7 +7,7 @@ from contextlib import suppress
 
 from wickline.core.logs import configure_logging
 from wickline.core.settings import load_settings
-from wickline.ingest.feed_state import FeedMismatchError
+from wickline.ingest.feed_identity import FeedMismatchError
 from wickline.ingest.process import run_ingestion
 from wickline.ingest.settings import IngestSettings
 

@@ -4,14 +4,11 @@ from sqlalchemy import func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from wickline.ingest.feed_identity import require_same_feed
 from wickline.market.models import FEED_STATE_ID, FeedState
 
 # Smaller differences are network jitter.
 CLOCK_TOLERANCE_MS = 500
-
-
-class FeedMismatchError(Exception):
-    pass
 
 
 def get_feed_state(session: Session) -> FeedState:
@@ -25,14 +22,8 @@ def register_feed(
     session.execute(
         insert(FeedState).values(feed_id=feed_id, is_sample=is_sample).on_conflict_do_nothing()
     )
+    require_same_feed(session, feed_id=feed_id, is_sample=is_sample)
     feed = get_feed_state(session)
-    # A feed that never ranked a coin has stored no prices, as after a mistyped first setting.
-    if feed.ranked_time and (feed.feed_id, feed.is_sample) != (feed_id, is_sample):
-        raise FeedMismatchError(
-            f"This database holds prices from the feed {feed.feed_id!r} "
-            f"(sample={feed.is_sample}), but the settings name {feed_id!r} (sample={is_sample}). "
-            "Restore the feed's settings, or use an empty database."
-        )
     feed.feed_id = feed_id
     feed.is_sample = is_sample
     feed.sentiment_credit = sentiment_credit

@@ -3,7 +3,8 @@ from typing import Self
 from pydantic import Field, HttpUrl, field_validator, model_validator
 
 from wickline.adapters.exchange import EXCHANGE_IDS
-from wickline.core.settings import CommaSeparated, EnvironmentSettings
+from wickline.core.settings import CommaSeparated
+from wickline.ingest.feed_identity import FeedSettings
 
 STABLECOINS = "USDC FDUSD TUSD USDP DAI BUSD USD1 USDE USDS RLUSD BFUSD XUSD PYUSD USDD EURI AEUR"
 FIAT_AND_GOLD = "EUR GBP AUD PAXG XAUT"
@@ -11,9 +12,7 @@ WRAPPED_TOKENS = "WBTC WBETH BETH BNSOL"
 DEFAULT_EXCLUDED_ASSETS = f"{STABLECOINS} {FIAT_AND_GOLD} {WRAPPED_TOKENS}".split()
 
 
-class IngestSettings(EnvironmentSettings):
-    exchange_id: str
-    exchange_api_url: HttpUrl
+class IngestSettings(FeedSettings):
     exchange_rate_limit_ms: int = Field(default=100, ge=0)
     exchange_timeout_seconds: float = Field(default=10, gt=0)
     exchange_page_size: int = Field(default=1000, ge=2)
@@ -21,8 +20,6 @@ class IngestSettings(EnvironmentSettings):
     sentiment_url: HttpUrl | None = None
     sentiment_credit: str | None = None
 
-    feed_id: str | None = None
-    feed_is_sample: bool = False
     feed_excluded_assets: CommaSeparated = DEFAULT_EXCLUDED_ASSETS
     feed_history_months: int = Field(default=30, ge=1)
 
@@ -32,16 +29,11 @@ class IngestSettings(EnvironmentSettings):
     feed_sentiment_interval_seconds: float = Field(default=600, gt=0)
     feed_max_retry_delay_seconds: float = Field(default=30, gt=0)
 
-    @property
-    def feed_identity(self) -> str:
-        return self.feed_id or f"{self.exchange_id}@{self.exchange_api_url.host}"
-
     @field_validator("exchange_id")
     @classmethod
-    def require_known_exchange(cls, value: str) -> str:
-        exchange_id = value.strip().lower()
+    def require_known_exchange(cls, exchange_id: str) -> str:
         if exchange_id not in EXCHANGE_IDS:
-            raise ValueError(f"{value!r} is not a ccxt exchange id")
+            raise ValueError(f"{exchange_id!r} is not a ccxt exchange id")
         return exchange_id
 
     @field_validator("feed_excluded_assets")
