@@ -148,9 +148,12 @@ def test_the_shortlist_does_not_depend_on_the_price_scale(result):
 
 
 @pytest.mark.parametrize("direction", Direction)
-def test_the_sweep_scores_the_trades_of_a_backtest_net_of_a_favorable_drift(result, direction):
+@pytest.mark.parametrize("rule_index", [0, 16], ids=["trigger alone", "with a confirmation"])
+def test_the_sweep_scores_the_trades_of_a_backtest_net_of_a_favorable_drift(
+    result, direction, rule_index
+):
     series, window = CoinSeries(CANDLES), result.training_window
-    group = list_entry_rules(direction, HOURLY)[0].group
+    group = list_entry_rules(direction, HOURLY)[rule_index].group
     exit_sets = list_exit_sets(CANDLES)
 
     [results] = sweep_candidates(series, window, direction, HOURLY, [group], exit_sets)
@@ -166,6 +169,19 @@ def test_the_sweep_scores_the_trades_of_a_backtest_net_of_a_favorable_drift(resu
         pcts = trades["pct"] - max(drift_pct, 0) * held_hours
         assert trade_count == len(pcts) > 0
         assert score == pytest.approx(pcts.sum() / np.sqrt(np.sum(pcts**2)))
+
+
+def test_the_sweep_gives_a_rule_the_same_results_among_others(result):
+    series, window = CoinSeries(CANDLES), result.training_window
+    groups = [rule.group for rule in list_entry_rules(LONG, HOURLY)[:50]]
+    exit_sets = list_exit_sets(CANDLES)
+
+    results = list(sweep_candidates(series, window, LONG, HOURLY, groups, exit_sets))
+
+    separate_results = [
+        next(sweep_candidates(series, window, LONG, HOURLY, [group], exit_sets)) for group in groups
+    ]
+    np.testing.assert_array_equal(results, separate_results)
 
 
 def test_an_injected_effect_is_ranked_first_and_significant():

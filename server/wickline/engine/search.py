@@ -4,12 +4,13 @@ from collections import Counter
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import reduce
 from typing import NamedTuple
 
 import numpy as np
 
 from wickline.engine import kernel
-from wickline.engine.arrays import FloatArray, IntArray
+from wickline.engine.arrays import BoolArray, FloatArray, IntArray
 from wickline.engine.backtest import Window, create_window, run_backtest
 from wickline.engine.candidates import (
     ConditionTemplate,
@@ -21,7 +22,14 @@ from wickline.engine.candidates import (
 from wickline.engine.candles import Candles
 from wickline.engine.conditions import ConditionEvaluator
 from wickline.engine.metrics import Metrics
-from wickline.engine.rules import NO_FILTERS, ConditionGroup, Direction, Exits, StrategyRules
+from wickline.engine.rules import (
+    NO_FILTERS,
+    Condition,
+    ConditionGroup,
+    Direction,
+    Exits,
+    StrategyRules,
+)
 from wickline.engine.series import CoinSeries
 from wickline.engine.significance import Significance, compute_joint_significance
 from wickline.engine.simulation import create_bars, create_exit_parameters
@@ -143,8 +151,17 @@ def sweep_candidates(
     exit_table = np.array([create_exit_parameters(direction, exits) for exits in exit_sets])
     drift_pct_per_ms = _estimate_drift_pct(bars.close, direction) / timeframe.duration_ms
     evaluator = ConditionEvaluator(series.get_indicators)
+    # Hundreds of groups share a few dozen conditions.
+    results_by_condition: dict[str, BoolArray] = {}
+
+    def evaluate_condition(condition: Condition) -> BoolArray:
+        key = condition.model_dump_json()
+        if key not in results_by_condition:
+            results_by_condition[key] = evaluator.evaluate_condition(condition, timeframe)
+        return results_by_condition[key][index_range]
+
     for group in entry_groups:
-        entry_signals = evaluator.evaluate_groups([group], timeframe)[index_range]
+        entry_signals = reduce(np.logical_and, map(evaluate_condition, group.conditions))
         yield ExitResults(
             *kernel.score_exit_sets(bars, entry_signals, exit_table, drift_pct_per_ms)
         )
