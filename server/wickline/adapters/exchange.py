@@ -50,6 +50,7 @@ class Exchange:
         self._quote_currency = quote_currency
         self._request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
         self._resume_time = 0.0
+        self._markets_lock = asyncio.Lock()
         self._client = getattr(ccxt, exchange_id)(
             {
                 "enableRateLimit": rate_limit_ms > 0,
@@ -91,10 +92,12 @@ class Exchange:
         ]
 
     async def fetch_all_tickers(self) -> dict[str, Ticker]:
+        await self._ensure_markets()
         return self._parse_tickers(await self._request(self._client.fetch_tickers))
 
     async def fetch_tickers(self, symbols: Sequence[str]) -> dict[str, Ticker]:
         """Return the valid tickers of `symbols`, and possibly others."""
+        await self._ensure_markets()
         pairs = [self._format_pair(symbol) for symbol in symbols]
         tickers = {}
         try:
@@ -108,6 +111,7 @@ class Exchange:
 
     async def fetch_candles(self, symbol: str, start_time: int) -> list[ExchangeCandle]:
         """Return one page of valid 30m candles from `start_time`; the last may still be open."""
+        await self._ensure_markets()
         rows = await self._request(
             self._client.fetch_ohlcv,
             self._format_pair(symbol),
@@ -124,6 +128,12 @@ class Exchange:
             else:
                 candles.setdefault(candle.open_time, candle)
         return list(candles.values())
+
+    async def _ensure_markets(self) -> None:
+        """Without markets, ccxt would load those of every quote currency."""
+        async with self._markets_lock:
+            if not self._client.markets:
+                await self.fetch_listings()
 
     async def _request(
         self, method: Callable[..., Awaitable[Any]], *arguments: object, **options: object
