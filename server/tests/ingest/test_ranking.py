@@ -2,6 +2,7 @@ import asyncio
 from decimal import Decimal
 
 import pytest
+from sqlalchemy import delete
 
 from tests.factories.market import DEFAULT_END_TIME, create_coin, set_feed_state
 from tests.factories.strategies import create_live_strategy
@@ -10,7 +11,8 @@ from wickline.engine.timeframes import DAY_MS
 from wickline.ingest.ranking import refresh_listings
 from wickline.ingest.tracking import list_tracked_symbols
 from wickline.market.coins import list_ranked_coins
-from wickline.market.models import Coin
+from wickline.market.models import Candle, Coin
+from wickline.market.series import load_series
 from wickline.strategies.models import PauseReason, StrategyStatus
 
 HUNDRED_LARGER_COINS = {f"C{index}": 1000 + index for index in range(100)}
@@ -90,6 +92,17 @@ def test_unranked_coin_is_ingested_only_for_a_live_strategy(session, user, refre
     refresh({"BTC": 1, "ETH": 1, "SOL": 1, **HUNDRED_LARGER_COINS})
 
     assert {"ETHUSDT", "SOLUSDT"} & set(list_tracked_symbols(session)) == {"ETHUSDT"}
+
+
+def test_coin_that_leaves_the_ranking_leaves_the_series_cache(session, refresh):
+    create_coin(session, "ETHUSDT", candles=[1])
+    load_series(session, "ETHUSDT")
+    session.execute(delete(Candle))
+    session.commit()
+
+    refresh({"BTC": 1, "ETH": 1, **HUNDRED_LARGER_COINS})
+
+    assert len(load_series(session, "ETHUSDT")) == 0
 
 
 @pytest.mark.parametrize(

@@ -17,6 +17,7 @@ from wickline.ingest.tracking import lock_all_coins
 from wickline.market.coins import BTC_SYMBOL
 from wickline.market.events import MarketChangedEvent
 from wickline.market.models import Coin
+from wickline.market.series import discard_cached_series
 from wickline.strategies.activation import pause_strategies
 from wickline.strategies.models import PauseReason, Strategy
 
@@ -76,6 +77,8 @@ def store_ranking(
     for coin in coins:
         coin.active = coin.symbol in bases
         coin.rank = ranks.get(coin.symbol)
+        if coin.rank is None:
+            discard_cached_series(coin.series_id)
         if coin.active and coin.symbol in tickers:
             apply_ticker(coin, tickers[coin.symbol])
     if delisted_symbols:
