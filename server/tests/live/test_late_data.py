@@ -86,6 +86,20 @@ def test_the_sweep_catches_up_on_candles_that_arrived_on_time(session, user, coi
     assert alerts == [("entry", True), ("exit", False)]
 
 
+def test_the_history_lists_the_alerts_of_a_catch_up_newest_first(
+    session, client, user, headers, coin
+):
+    create_breakout_strategy(session, user)
+    for row in [100, (100, 100, 94, 96)] * 3:
+        close_candle(session, coin.symbol, row)
+
+    run_sweep()
+
+    alerts = client.get("/alerts", headers=headers).json()["items"]
+    expected_times = [DEFAULT_END_TIME + index * CANDLE_MS for index in reversed(range(6))]
+    assert [alert["candleTime"] for alert in alerts] == expected_times
+
+
 def test_the_sweep_enqueues_nothing_for_an_evaluated_coin(session, user, evaluate_candles):
     create_breakout_strategy(session, user)
     evaluate_candles(100)
