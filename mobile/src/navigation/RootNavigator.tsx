@@ -1,4 +1,3 @@
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { QueryProvider } from '@/api/QueryProvider';
@@ -6,6 +5,7 @@ import { PushRegistrar } from '@/features/alerts/PushRegistrar';
 import { DisclaimerGuard } from '@/features/auth/DisclaimerGuard';
 import { SessionContext, useSessionStore } from '@/session';
 
+import { hideSplashScreen } from './hideSplashScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -18,18 +18,21 @@ export function RootNavigator() {
           <DisclaimerGuard>
             <SignedInNavigator />
           </DisclaimerGuard>
+          <DisclaimerSplashDismisser />
         </SessionContext>
       ) : (
         <SignedOutNavigator />
       )}
       <PushRegistrar userId={session?.userId} />
-      <SplashScreenDismisser />
     </QueryProvider>
   );
 }
 
-/** Mounts once the cache is restored, so the first frame after the splash has the saved data. */
-function SplashScreenDismisser() {
-  useEffect(() => SplashScreen.hide(), []);
+/** A navigation container hides the splash when it is ready, and the guard's screens have none. */
+function DisclaimerSplashDismisser() {
+  const hasAcceptedDisclaimer = useSessionStore((state) => state.hasAcceptedDisclaimer);
+  useEffect(() => {
+    if (!hasAcceptedDisclaimer) hideSplashScreen();
+  }, [hasAcceptedDisclaimer]);
   return null;
 }

@@ -8,6 +8,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 
 import { useTheme } from '@/theme';
 
+import { hideSplashScreen } from './hideSplashScreen';
 import { navigationRef, type RootStackParamList } from './routes';
 
 type ContainerProps = PropsWithChildren<{ linking: LinkingOptions<RootStackParamList> }>;
@@ -37,6 +38,8 @@ export function ThemedNavigationContainer({ linking, children }: ContainerProps)
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
+      // On a phone the container renders nothing until it has read the launch URL.
+      onReady={hideSplashScreen}
     >
       {children}
     </NavigationContainer>
