@@ -1,6 +1,8 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 
 import { hideToast } from '@/components/Toast';
 import { useSessionStore } from '@/session/sessionStore';
@@ -21,3 +23,6 @@ beforeEach(async () => {
   await deleteToken();
   await AsyncStorage.clear();
 });
+
+// The automatic cleanup first yields to the event loop, where a list's timers update it outside act().
+afterEach(cleanupAsync);
