@@ -3,7 +3,10 @@ from sqlalchemy import select
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.alerts import create_device, link_chat, list_stored_alerts
 from wickline.accounts.models import PushToken
+from wickline.adapters.notifications import SendResult
 from wickline.alerts.channels import MAX_DEVICES_PER_USER
+from wickline.alerts.destinations import Device
+from wickline.core.settings import get_settings
 
 
 def register_token(client, user, token):
@@ -92,3 +95,27 @@ def test_a_test_alert_needs_a_channel(client, headers, channels):
     response = client.post("/me/test-alert", headers=headers)
 
     assert (response.status_code, response.json()["code"]) == (409, "no_alert_channel")
+
+
+def test_a_test_alert_removes_a_dead_token(session, client, user, headers, channels):
+    channels.set_push_behavior(create_device(session, user), outcome="unregistered")
+
+    client.post("/me/test-alert", headers=headers).raise_for_status()
+
+    assert get_token_owners(session) == {}
+
+
+def test_a_test_alert_holds_no_database_session_while_it_is_sent(
+    session, client, user, headers, channels, monkeypatch
+):
+    create_device(session, user)
+    free_session_counts = []
+
+    def count_free_sessions(*_):
+        free_session_counts.append(client.app.state.session_semaphore.value)
+        return SendResult.ACCEPTED
+
+    monkeypatch.setattr(Device, "send_notification", count_free_sessions)
+    client.post("/me/test-alert", headers=headers).raise_for_status()
+
+    assert free_session_counts == [get_settings().database_pool_size]

@@ -1,5 +1,6 @@
 """A user's channel settings, and the test alert."""
 
+from collections.abc import Mapping, Sequence
 from uuid import uuid4
 
 from sqlalchemy import delete, func, select
@@ -10,6 +11,7 @@ from wickline.accounts.models import PushPlatform, PushToken, User
 from wickline.accounts.service import lock_user
 from wickline.adapters.notifications import Notification, SendResult
 from wickline.alerts.destinations import (
+    Destination,
     is_channel_available,
     load_destinations,
     remove_destination,
@@ -65,24 +67,35 @@ def store_push_token(session: Session, user: User, *, token: str, platform: Push
     session.execute(delete(PushToken).where(PushToken.token.in_(surplus_tokens)))
 
 
-def deliver_test_alert(session: Session, user: User) -> list[AlertDelivery]:
-    """Send one attempt to every destination, and return the result of each channel."""
-    targets = [
-        (channel, destination)
+def load_test_destinations(session: Session, user: User) -> list[Destination]:
+    destinations = [
+        destination
         for channel in AlertChannel
         for destination in load_destinations(session, channel, [user.id]).get(user.id, [])
     ]
-    if not targets:
+    if not destinations:
         raise ConflictError("no_alert_channel", "Turn on push notifications or link a chat first.")
+    return destinations
+
+
+def deliver_test_alert(destinations: Sequence[Destination]) -> dict[Destination, SendResult]:
+    """Make one attempt for each destination."""
     notification = Notification(
         uuid4(), None, "Wickline test alert", "Alerts from your live strategies will arrive here."
     )
-    results = send_notifications([(destination, notification) for _, destination in targets])
+    results = send_notifications([(destination, notification) for destination in destinations])
+    return dict(zip(destinations, results, strict=True))
 
-    statuses = {channel: DeliveryStatus.FAILED for channel, _ in targets}
-    for (channel, destination), result in zip(targets, results, strict=True):
+
+def record_test_results(
+    session: Session, user: User, results: Mapping[Destination, SendResult]
+) -> list[AlertDelivery]:
+    """Remove the destinations that no longer exist, and return the status of each channel."""
+    lock_user(session, user)
+    statuses = {destination.channel: DeliveryStatus.FAILED for destination in results}
+    for destination, result in results.items():
         if result is SendResult.ACCEPTED:
-            statuses[channel] = DeliveryStatus.SENT
+            statuses[destination.channel] = DeliveryStatus.SENT
         elif result is SendResult.DESTINATION_GONE:
             remove_destination(session, destination)
     return [AlertDelivery(channel=channel, status=status) for channel, status in statuses.items()]

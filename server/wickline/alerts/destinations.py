@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, update
@@ -32,6 +33,8 @@ request_executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, thread_name_prefi
 
 @dataclass(frozen=True, slots=True)
 class Device:
+    channel: ClassVar[AlertChannel] = AlertChannel.PUSH
+
     user_id: UUID
     address: str
     platform: PushPlatform
@@ -42,6 +45,8 @@ class Device:
 
 @dataclass(frozen=True, slots=True)
 class Chat:
+    channel: ClassVar[AlertChannel] = AlertChannel.CHAT
+
     user_id: UUID
     address: str
 

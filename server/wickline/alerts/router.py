@@ -1,10 +1,13 @@
+from contextlib import asynccontextmanager
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Query, Request
+from fastapi.concurrency import run_in_threadpool
 
-from wickline.accounts.dependencies import CurrentUser
+from wickline.accounts.dependencies import BearerClaims, CurrentUser
+from wickline.accounts.tokens import authenticate_user
 from wickline.adapters.chat_bridge import SIGNATURE_HEADER
 from wickline.alerts import channels, chat_link, history
 from wickline.alerts.destinations import remove_push_token
@@ -21,7 +24,7 @@ from wickline.alerts.schemas import (
     TestAlertResult,
     UnreadAlerts,
 )
-from wickline.core.dependencies import ClientAddress, DatabaseSession
+from wickline.core.dependencies import ClientAddress, DatabaseSession, provide_session
 from wickline.core.rate_limits import enforce_account_limit, enforce_address_limit
 
 DEFAULT_PAGE_SIZE = 50
@@ -101,9 +104,17 @@ def delete_chat_link(session: DatabaseSession, user: CurrentUser) -> AlertChanne
 
 
 @router.post("/me/test-alert")
-def send_test_alert(session: DatabaseSession, user: CurrentUser) -> TestAlertResult:
-    enforce_account_limit("send-test-alert", str(user.id))
-    return TestAlertResult(deliveries=channels.deliver_test_alert(session, user))
+async def send_test_alert(request: Request, claims: BearerClaims) -> TestAlertResult:
+    # A `DatabaseSession` would be unavailable to other requests until the slowest channel answers.
+    open_session = asynccontextmanager(provide_session)
+    async with open_session(request) as session:
+        user = await run_in_threadpool(authenticate_user, session, claims)
+        await run_in_threadpool(enforce_account_limit, "send-test-alert", str(user.id))
+        destinations = await run_in_threadpool(channels.load_test_destinations, session, user)
+    results = await run_in_threadpool(channels.deliver_test_alert, destinations)
+    async with open_session(request) as session:
+        deliveries = await run_in_threadpool(channels.record_test_results, session, user, results)
+    return TestAlertResult(deliveries=deliveries)
 
 
 async def verify_bridge_request(
