@@ -75,9 +75,7 @@ def test_a_late_revocation_keeps_the_next_users_registration(session, client, us
     assert get_token_owners(session) == {"phone": next_user.id}
 
 
-def test_a_test_alert_reports_each_channel_and_leaves_no_history(
-    session, client, user, headers, channels
-):
+def test_a_test_alert_reports_each_channel(session, client, user, headers, channels):
     token = create_device(session, user)
     channels.set_chat_behavior(link_chat(session, user), outcome="outage")
 
@@ -88,6 +86,13 @@ def test_a_test_alert_reports_each_channel_and_leaves_no_history(
         {"channel": "chat", "status": "failed"},
     ]
     assert [push["title"] for push in channels.list_pushes(token)] == ["Wickline test alert"]
+
+
+def test_a_test_alert_is_not_stored(session, client, user, headers, channels):
+    create_device(session, user)
+
+    client.post("/me/test-alert", headers=headers).raise_for_status()
+
     assert list_stored_alerts(session) == []
 
 

@@ -62,7 +62,7 @@ def test_an_alert_is_stored_without_any_channel(session, user):
 
 
 @pytest.mark.parametrize("outcome", ["fail", "outage"])
-def test_a_failed_push_is_recorded_and_the_chat_message_goes_out(session, user, channels, outcome):
+def test_a_failed_push_is_recorded_and_the_chat_message_is_sent(session, user, channels, outcome):
     channels.set_push_behavior(create_device(session, user), outcome=outcome)
     link_chat(session, user)
     create_alerts(session, user)
@@ -162,27 +162,41 @@ def test_a_queued_push_does_not_reach_the_next_user_of_a_phone(session, client, 
     assert get_statuses(session) == {"push": "cancelled"}
 
 
-def test_two_bridge_timeouts_give_one_literal_message_and_do_not_delay_push(
-    session, user, channels, monkeypatch
-):
+def test_a_chat_message_has_the_strategy_name_as_plain_text(session, user, channels):
     name = "dip_buy *v2 <b>["
-    token, chat_id = create_device(session, user), link_chat(session, user)
-    channels.set_chat_behavior(chat_id, delaySeconds=2, count=2)
+    chat_id = link_chat(session, user)
     create_alerts(session, user, strategy_name=name)
 
-    run_queued_tasks(Queue.PUSH)
-    assert get_statuses(session) == {"push": "sent", "chat": "pending"}
+    run_deliveries()
+
+    [message] = channels.list_chat_messages(chat_id)
+    assert message["text"] == f"ETH long entry\n{name}: price 3,241.8."
+
+
+def test_two_bridge_timeouts_give_one_message(session, user, channels, monkeypatch):
+    chat_id = link_chat(session, user)
+    channels.set_chat_behavior(chat_id, delaySeconds=2, count=2)
+    create_alerts(session, user)
+
     with monkeypatch.context() as patch:
         patch.setattr(notifications, "REQUEST_TIMEOUT_SECONDS", 0.5)
         run_deliveries()
         run_retries(session)
-    assert get_statuses(session)["chat"] == "retrying"
+    assert get_statuses(session) == {"chat": "retrying"}
     run_retries(session)
 
-    [message] = channels.list_chat_messages(chat_id)
-    assert message["text"] == f"ETH long entry\n{name}: price 3,241.8."
-    assert len(channels.list_pushes(token)) == 1
-    assert get_statuses(session)["chat"] == "sent"
+    assert len(channels.list_chat_messages(chat_id)) == 1
+    assert get_statuses(session) == {"chat": "sent"}
+
+
+def test_a_push_does_not_wait_for_the_chat_worker(session, user):
+    create_device(session, user)
+    link_chat(session, user)
+    create_alerts(session, user)
+
+    run_queued_tasks(Queue.PUSH)
+
+    assert get_statuses(session) == {"push": "sent", "chat": "pending"}
 
 
 def test_the_sweep_delivers_an_alert_whose_task_was_lost(session, user, channels):
@@ -246,7 +260,7 @@ def test_one_task_leads_to_the_delivery_of_a_whole_backlog(session, user, channe
     assert sorted(channels.list_pushed_alert_ids(token)) == sorted(alert_ids)
 
 
-def test_a_platinum_alert_overtakes_an_older_backlog(session, user, channels):
+def test_a_platinum_alert_is_sent_before_an_older_backlog(session, user, channels):
     platinum_user = create_user(session, plan=Plan.PLATINUM)
     create_device(session, user)
     token = create_device(session, platinum_user)

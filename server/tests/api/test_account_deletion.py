@@ -70,7 +70,7 @@ def test_deletion_ends_the_token(client, headers):
     assert client.get("/me", headers=headers).status_code == 401
 
 
-def test_deletion_leaves_other_accounts_alone(client, session, headers, strategy):
+def test_deletion_keeps_other_accounts(client, session, headers, strategy):
     other_user = create_user(session)
     create_strategy(session, other_user)
 

@@ -47,9 +47,7 @@ def test_a_write_during_the_deletion_of_its_account_is_unauthorized(
     assert response.status_code == 401
 
 
-def test_a_reset_code_request_during_the_deletion_gets_the_usual_answer(
-    client, session, override_settings
-):
+def test_a_reset_code_request_during_the_deletion_succeeds(client, session, override_settings):
     override_settings(smtp_host="127.0.0.1")
     user = create_user(session, password_hash="hash")
 
@@ -64,7 +62,7 @@ def test_an_account_is_deleted_while_a_delisting_pauses_its_strategies(
     client, session, user, headers
 ):
     # The deletion locks these rows in insertion order, and the pause in `id` order.
-    _, middle, _ = (create_live_strategy(session, user, id=UUID(int=n)) for n in (3, 2, 1))
+    _, middle, _ = (create_live_strategy(session, user, id=UUID(int=value)) for value in (3, 2, 1))
 
     def pause_delisted_strategies():
         with open_transaction() as ingest_session:

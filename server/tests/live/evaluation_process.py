@@ -24,6 +24,11 @@ def evaluate_and_crash(symbol):
         os.kill(os.getpid(), signal.SIGKILL)
 
 
+def evaluate_in_new_process(symbol):
+    with create_executor() as executor:
+        executor.submit(evaluate_coin, symbol).result()
+
+
 class EvaluationProcess:
     def __init__(self, symbol):
         self.symbol = symbol

@@ -13,13 +13,14 @@ from tests.factories.alerts import (
 )
 from tests.factories.market import DEFAULT_END_TIME, close_candle
 from tests.factories.strategies import create_strategy
+from tests.live.evaluation_process import evaluate_in_new_process
 from tests.support.deliveries import run_deliveries
 from tests.support.locks import run_blocked_actions
 from tests.support.queue import run_queued_tasks
 from wickline.accounts.models import User
 from wickline.alerts.models import AlertChannel
 from wickline.alerts.tasks import deliver_due_alerts
-from wickline.core.database import create_session, get_engine, open_transaction
+from wickline.core.database import create_session, open_transaction
 from wickline.core.queue import Queue
 from wickline.engine.simulation import FLAT_POSITION
 from wickline.live.evaluation import evaluate_strategies
@@ -51,8 +52,7 @@ def test_a_close_that_reaches_two_workers_and_a_restart_alerts_once(
     run_during_evaluation(lambda: evaluate_coin("ETHUSDT"))
     with ThreadPoolExecutor(4) as executor:
         list(executor.map(deliver_due_alerts, [*AlertChannel, *AlertChannel]))
-    get_engine().dispose()
-    evaluate_coin("ETHUSDT")
+    evaluate_in_new_process("ETHUSDT")
     run_deliveries()
 
     assert len(list_stored_alerts(session)) == 1

@@ -12,6 +12,7 @@ from tests.factories.alerts import (
 from tests.factories.market import CANDLE_MS, DEFAULT_END_TIME, close_candle
 from tests.factories.rules import create_condition, create_rules
 from tests.factories.strategies import create_strategy
+from tests.live.evaluation_process import evaluate_in_new_process
 from tests.support.deliveries import run_deliveries
 from wickline.core.database import get_engine
 from wickline.engine.rules import Direction
@@ -19,7 +20,18 @@ from wickline.live.models import LiveTrade
 from wickline.live.tasks import evaluate_coin
 
 
-def test_an_entry_stores_one_alert_and_sends_one_push(session, user, channels, evaluate_candles):
+def test_an_entry_stores_one_alert(session, user, evaluate_candles):
+    strategy = create_breakout_strategy(session, user)
+
+    evaluate_candles(100)
+
+    [alert] = list_stored_alerts(session)
+    assert (alert.kind, alert.price, alert.candle_time) == ("entry", 100, DEFAULT_END_TIME)
+    assert (alert.stop_price, alert.target_price, alert.is_late) == (95, 110, False)
+    assert strategy.in_position
+
+
+def test_an_entry_sends_one_push(session, user, channels, evaluate_candles):
     token = create_device(session, user)
     strategy = create_breakout_strategy(session, user)
 
@@ -27,9 +39,6 @@ def test_an_entry_stores_one_alert_and_sends_one_push(session, user, channels, e
     run_deliveries()
 
     [alert] = list_stored_alerts(session)
-    assert (alert.kind, alert.price, alert.candle_time) == ("entry", 100, DEFAULT_END_TIME)
-    assert (alert.stop_price, alert.target_price, alert.is_late) == (95, 110, False)
-    assert strategy.in_position
     [push] = channels.list_pushes(token)
     assert push["title"] == "ETH long entry"
     assert push["data"]["body"] == {"alertId": str(alert.id), "strategyId": str(strategy.id)}
@@ -59,9 +68,9 @@ def test_a_stop_on_the_entry_candle_gives_two_alerts(session, user, evaluate_can
 def test_a_trailing_stop_resumes_from_the_stored_peak(session, user, evaluate_candles):
     create_breakout_strategy(session, user, create_breakout_rules(trailing_pct=5))
     evaluate_candles(100, (100, 120, 100, 119))
-    get_engine().dispose()
+    close_candle(session, "ETHUSDT", (116, 117, 113, 115))
 
-    evaluate_candles((116, 117, 113, 115))
+    evaluate_in_new_process("ETHUSDT")
 
     alerts = [(alert.kind, alert.price) for alert in list_stored_alerts(session)]
     assert alerts == [("entry", 100), ("exit", 114)]

@@ -162,7 +162,7 @@ def test_a_strategy_without_filters_does_not_wait(session, user, evaluate_candle
     assert [alert.strategy_id for alert in list_stored_alerts(session)] == [unfiltered.id]
 
 
-def test_a_stale_coin_does_not_hold_up_another(session, user, coin):
+def test_a_stale_coin_does_not_delay_another(session, user, coin):
     create_coin(session, "SOLUSDT", QUIET_CANDLES)
     for symbol in ("ETHUSDT", "SOLUSDT"):
         create_breakout_strategy(session, user, symbol=symbol)

@@ -74,7 +74,9 @@ def store_random_market(session, generator, close_time):
 
 def replay_candles(session, generator, rows, process):
     """Feed `rows` one at a time, with missing candles, lost and repeated tasks, and restarts."""
-    restart_indexes = {len(rows) * n // (RESTART_COUNT + 1) for n in range(1, RESTART_COUNT + 1)}
+    restart_indexes = {
+        len(rows) * number // (RESTART_COUNT + 1) for number in range(1, RESTART_COUNT + 1)
+    }
     batch = []
     for index, row in enumerate(rows, start=1):
         # Two successive candles are never missing, so no longer candle closes late.

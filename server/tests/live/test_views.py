@@ -89,7 +89,7 @@ def test_the_wait_for_the_market_state_is_reported(session, user, get_view):
     assert get_view(create_breakout_strategy(session, user, rules))["state"] == "waitingForMarket"
 
 
-def test_a_pending_entry_goes_by_the_signals_close(session, user, evaluate_candles, get_view):
+def test_a_pending_entry_uses_the_signals_close(session, user, evaluate_candles, get_view):
     strategy = create_breakout_strategy(session, user)
     evaluate_candles(100)
 

@@ -176,7 +176,7 @@ def test_failed_market_filters_are_named(
     assert (result["symbols"], result["failedFilters"]) == (expected_symbols, expected_failures)
 
 
-def test_filters_are_not_judged_before_the_market_state_of_the_close(session, request_scan):
+def test_filtered_scan_is_refused_before_the_market_state_of_the_close(session, request_scan):
     create_coin(session)
     create_market_state(session, DEFAULT_END_TIME - 4 * HOUR_MS)
 
@@ -185,7 +185,7 @@ def test_filters_are_not_judged_before_the_market_state_of_the_close(session, re
     assert (response.status_code, response.json()["code"]) == (409, "market_state_pending")
 
 
-def test_filters_are_not_judged_during_the_backfill(session, request_scan):
+def test_filtered_scan_is_refused_during_the_backfill(session, request_scan):
     create_coin(session)
     set_feed_state(session, history_ready=False)
 

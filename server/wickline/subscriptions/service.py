@@ -51,7 +51,7 @@ def select_entitled_plan(entitlements: Sequence[Entitlement]) -> tuple[Plan, dat
 
 
 def refresh_plan(session: Session, user: User) -> None:
-    """Apply the store's entitlements. A plan from an operator gives way only to a higher one."""
+    """Apply the store's entitlements. An operator's plan is replaced only by a higher one."""
     # Locking before the request keeps an older answer from overwriting a newer one.
     lock_user(session, user)
     try:
