@@ -8,8 +8,8 @@ from uuid import UUID
 
 import httpx2
 
+from wickline.adapters.http_requests import describe_request_error
 from wickline.adapters.notifications import Notification, SendResult, post_json
-from wickline.adapters.request_errors import describe_request_error
 from wickline.core.clock import get_wall_time
 from wickline.core.settings import get_settings
 from wickline.schema import ApiModel

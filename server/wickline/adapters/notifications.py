@@ -1,6 +1,5 @@
 """What the push gateway and chat bridge adapters share."""
 
-import ssl
 import threading
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -8,6 +7,8 @@ from functools import cache
 from uuid import UUID
 
 import httpx2
+
+from wickline.adapters.http_requests import get_ssl_context
 
 REQUEST_TIMEOUT_SECONDS = 5.0
 # Below the 5 s after which many servers close an idle connection, which would fail a request.
@@ -28,11 +29,6 @@ class SendResult(Enum):
     ACCEPTED = auto()
     FAILED = auto()
     DESTINATION_GONE = auto()
-
-
-@cache
-def get_ssl_context() -> ssl.SSLContext:
-    return httpx2.create_ssl_context()
 
 
 @cache

@@ -7,8 +7,8 @@ from typing import Any
 import httpx2
 from pydantic import BaseModel, ValidationError
 
+from wickline.adapters.http_requests import describe_request_error
 from wickline.adapters.notifications import Notification, SendResult, post_json
-from wickline.adapters.request_errors import describe_request_error
 from wickline.core.settings import get_settings
 
 logger = logging.getLogger(__name__)

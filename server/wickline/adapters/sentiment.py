@@ -7,6 +7,7 @@ import httpx2
 from pydantic import BaseModel, Field, ValidationError
 
 from wickline.adapters.exchange_types import FeedError
+from wickline.adapters.http_requests import describe_request_error
 
 logger = logging.getLogger(__name__)
 
@@ -29,11 +30,10 @@ def fetch_sentiment(client: httpx2.Client, url: str) -> dict[int, int]:
         response = client.get(
             httpx2.URL(url).copy_merge_params(WHOLE_HISTORY_PARAMETERS),
             timeout=REQUEST_TIMEOUT_SECONDS,
-        )
+        ).raise_for_status()
     except httpx2.HTTPError as error:
-        raise FeedError(f"The request to SENTIMENT_URL failed: {type(error).__name__}") from error
-    if not response.is_success:
-        raise FeedError(f"SENTIMENT_URL returned HTTP {response.status_code}")
+        reason = describe_request_error(error)
+        raise FeedError(f"The request to SENTIMENT_URL failed: {reason}") from error
     return _parse_values(response.content)
 
 

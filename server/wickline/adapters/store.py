@@ -5,7 +5,7 @@ from uuid import UUID
 import httpx2
 from pydantic import AwareDatetime, ValidationError
 
-from wickline.adapters.request_errors import describe_request_error
+from wickline.adapters.http_requests import describe_request_error, get_ssl_context
 from wickline.core.settings import get_settings
 from wickline.schema import ApiModel
 
@@ -31,10 +31,10 @@ def fetch_entitlements(user_id: UUID) -> list[Entitlement]:
         raise StoreUnavailableError("STORE_ENTITLEMENTS_URL is not set")
     try:
         response = httpx2.get(
-            settings.store_entitlements_url,
-            params={"userId": str(user_id)},
+            httpx2.URL(settings.store_entitlements_url).copy_merge_params({"userId": str(user_id)}),
             headers={"Authorization": f"Bearer {settings.store_api_key.get_secret_value()}"},
             timeout=REQUEST_TIMEOUT_SECONDS,
+            verify=get_ssl_context(),
         )
         content = response.raise_for_status().content
         return EntitlementsResponse.model_validate_json(content).entitlements

@@ -1,4 +1,15 @@
+"""What the adapters that use HTTP share."""
+
+import ssl
+from functools import cache
+
 import httpx2
+
+
+@cache
+def get_ssl_context() -> ssl.SSLContext:
+    """Return one context for every client, because creating one loads all trusted certificates."""
+    return httpx2.create_ssl_context()
 
 
 def describe_request_error(error: Exception) -> str:
