@@ -53,17 +53,9 @@ def concatenate_candles(earlier: Candles, later: Candles) -> Candles:
     return Candles(earlier.timeframe, *(np.concatenate(pair) for pair in column_pairs))
 
 
-def resample_candles(
-    candles: Candles, timeframe: Timeframe, closed_until_ms: int | None = None
-) -> Candles:
-    """Return the `timeframe` candles whose nominal close is at or before `closed_until_ms`.
-
-    `closed_until_ms` defaults to the last input's close. A later value closes a candle whose
-    final inputs are missing.
-    """
-    if closed_until_ms is None:
-        closed_until_ms = candles.last_close_time
-    inputs = candles[candles.find_range(0, floor_time(closed_until_ms, timeframe))]
+def resample_candles(candles: Candles, timeframe: Timeframe) -> Candles:
+    """Return the `timeframe` candles whose nominal close is at or before the last input's close."""
+    inputs = candles[candles.find_range(0, floor_time(candles.last_close_time, timeframe))]
     if timeframe is candles.timeframe:
         return inputs
     return Candles(timeframe, *_aggregate_candles(timeframe.duration_ms, *inputs.columns))

@@ -40,7 +40,7 @@ MIN_HISTORY_MONTHS = 6
 TRAINING_PCT = 70
 SHORTLIST_SIZE = 10
 MAX_PER_FAMILY = 2
-# Among about 20 confirmations, the luckiest raises a trigger's score by roughly this much.
+# Among about 20 confirmations, the best raises a trigger's score by roughly this much by chance.
 CONFIRMATION_PENALTY = 1.0
 MIN_VALIDATION_TRADES = 15
 MIN_TRAINING_TRADES = MIN_VALIDATION_TRADES * TRAINING_PCT // (100 - TRAINING_PCT)

@@ -9,22 +9,18 @@ class CoinSeries:
     """Derives each timeframe and indicator from the 30m candles when it is first read.
 
     `base_candles` must begin at the start of the coin's series, since smoothed indicators depend
-    on their first input. `closed_until_ms` is as in `resample_candles`.
+    on their first input.
     """
 
-    def __init__(self, base_candles: Candles, closed_until_ms: int | None = None) -> None:
+    def __init__(self, base_candles: Candles) -> None:
         self.base_candles = base_candles
-        self.closed_until_ms = (
-            base_candles.last_close_time if closed_until_ms is None else closed_until_ms
-        )
+        self.closed_until_ms = base_candles.last_close_time
         self._candles: dict[Timeframe, Candles] = {}
         self._indicators: dict[Timeframe, IndicatorSeries] = {}
 
     def get_candles(self, timeframe: Timeframe) -> Candles:
         if timeframe not in self._candles:
-            self._candles[timeframe] = resample_candles(
-                self.base_candles, timeframe, self.closed_until_ms
-            )
+            self._candles[timeframe] = resample_candles(self.base_candles, timeframe)
         return self._candles[timeframe]
 
     def get_indicators(self, timeframe: Timeframe) -> IndicatorSeries:

@@ -12,7 +12,7 @@ from wickline.schema import ApiModel
 
 SHIFT_COUNT = 999
 SIGNIFICANCE_LEVEL = 0.05
-DEFAULT_SEED = 0
+SEED = 0
 # Scores this close are ties, which count against the strategy.
 SCORE_TOLERANCE = 1e-9
 
@@ -22,19 +22,17 @@ class Significance(ApiModel):
     is_significant: bool
 
 
-def compute_significance(backtest: Backtest, seed: int = DEFAULT_SEED) -> Significance:
-    return compute_joint_significance([backtest], seed)[0]
+def compute_significance(backtest: Backtest) -> Significance:
+    return compute_joint_significance([backtest])[0]
 
 
-def compute_joint_significance(
-    backtests: Sequence[Backtest], seed: int = DEFAULT_SEED
-) -> list[Significance]:
+def compute_joint_significance(backtests: Sequence[Backtest]) -> list[Significance]:
     """Test `backtests` over the same bars, corrected for their number by the max-T method.
 
     Each is compared with the best standardized score of any of them under the same shift. For a
     single backtest, that is the plain permutation test.
     """
-    offsets = _draw_offsets(len(backtests[0].candles), seed)
+    offsets = _draw_offsets(len(backtests[0].candles))
     scores = np.array([_compute_standard_scores(backtest, offsets) for backtest in backtests])
     observed_scores, best_shifted_scores = scores[:, 0], scores[:, 1:].max(axis=0)
 
@@ -47,9 +45,9 @@ def compute_joint_significance(
     return results
 
 
-def _draw_offsets(bar_count: int, seed: int) -> IntArray:
+def _draw_offsets(bar_count: int) -> IntArray:
     """Return offset 0, which is the observed timing, followed by the random offsets."""
-    offsets = np.random.default_rng(seed).integers(1, max(bar_count, 2), SHIFT_COUNT + 1)
+    offsets = np.random.default_rng(SEED).integers(1, max(bar_count, 2), SHIFT_COUNT + 1)
     offsets[0] = 0
     return offsets
 
