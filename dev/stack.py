@@ -6,7 +6,7 @@ import subprocess
 import sys
 import tempfile
 import uuid
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import Any
@@ -125,14 +125,24 @@ class Stack:
             if process.poll() is not None:
                 raise ProcessExitedError(f"The {name} process exited with {process.returncode}.")
 
-    def wait_for_url(self, url: str) -> None:
-        def is_ready() -> bool:
+    def wait_for_condition(
+        self,
+        is_met: Callable[[], bool],
+        description: str,
+        timeout_seconds: float = START_TIMEOUT_SECONDS,
+    ) -> None:
+        """Poll `is_met`, and raise `ProcessExitedError` as soon as a process exits."""
+
+        def check_condition() -> bool:
             self.require_running_processes()
-            return is_responding(url)
+            return is_met()
 
         wait_until(
-            is_ready, f"{url} responds", timeout_seconds=START_TIMEOUT_SECONDS, interval_seconds=0.2
+            check_condition, description, timeout_seconds=timeout_seconds, interval_seconds=0.25
         )
+
+    def wait_for_url(self, url: str) -> None:
+        self.wait_for_condition(lambda: is_responding(url), f"{url} responds")
 
     def fetch_health(self) -> dict[str, Any]:
         self.require_running_processes()
@@ -141,11 +151,8 @@ class Stack:
         return health
 
     def wait_for_history(self, timeout_seconds: float = 900) -> None:
-        wait_until(
-            lambda: self.fetch_health()["historyReady"],
-            "the backfill is complete",
-            timeout_seconds=timeout_seconds,
-            interval_seconds=0.5,
+        self.wait_for_condition(
+            lambda: self.fetch_health()["historyReady"], "the backfill is complete", timeout_seconds
         )
 
     def create_test_logins(self) -> None:
