@@ -239,6 +239,11 @@ def test_opening_a_row_again_returns_the_same_run(client, headers, run):
     first, second = (open_row(client, headers, run, "SOLUSDT").json() for _ in range(2))
 
     assert first["id"] == second["id"]
+
+
+def test_row_of_the_runs_own_coin_opens_that_run(client, headers, run):
+    complete_comparison(client, headers, run)
+
     assert open_row(client, headers, run, "ETHUSDT").json()["id"] == run["id"]
 
 

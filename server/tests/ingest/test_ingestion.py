@@ -113,10 +113,15 @@ def test_four_hour_close_stores_the_market_state(session, stand_in, ingestion):
     assert get_latest_market_state(session).time == close_time
 
 
-def test_last_price_is_stored_and_published(stand_in, ingestion, wait_for_event):
+def test_last_price_is_stored(stand_in, ingestion):
     stand_in.post_control("price", symbol="ETH", price=0.00000271)
 
     wait_until(lambda: read_coin("ETHUSDT").last_price == Decimal("0.00000271"), "ETH has moved")
+
+
+def test_last_price_is_published(stand_in, ingestion, wait_for_event):
+    stand_in.post_control("price", symbol="ETH", price=0.00000271)
+
     wait_until(
         lambda: "0.00000271" in json.dumps(wait_for_event(type="prices")), "the price is published"
     )
