@@ -61,14 +61,14 @@ class MarketControl:
             return await self.get_summary()
 
     async def move_price(self, request: PriceRequest) -> dict[str, float]:
-        coin = self._get_coin(request.symbol)
+        coin = self._require_coin(request.symbol)
         open_price = coin.get_open_price(self._market.get_time())
         price = request.price or round_price(open_price * (1 + (request.change_pct or 0) / 100))
         self._market.move_price(coin, price)
         return {"open": open_price, "close": price}
 
     async def script_candles(self, request: CandlesRequest) -> None:
-        coin = self._get_coin(request.symbol)
+        coin = self._require_coin(request.symbol)
         rows = []
         for candle in request.candles:
             volume = coin.get_mean_volume() if candle.volume is None else candle.volume
@@ -76,23 +76,21 @@ class MarketControl:
         self._market.script_candles(coin, rows)
 
     async def omit_candles(self, request: GapRequest) -> None:
-        self._market.omit_candles(self._get_coin(request.symbol), request.count)
+        self._market.omit_candles(self._require_coin(request.symbol), request.count)
 
     async def set_stalled(self, request: StallRequest) -> None:
         self._market.set_stalled(request.stalled)
 
     async def set_listed(self, request: ListingRequest) -> None:
-        self._market.set_listed(self._get_coin(request.symbol), request.listed)
+        self._market.set_listed(self._require_coin(request.symbol), request.listed)
 
     async def set_fault(self, fault: Fault) -> None:
         if fault.symbol is not None:
-            fault.symbol = self._get_coin(fault.symbol).symbol
+            self._require_coin(fault.symbol)
         self._market.faults.fault = fault
 
-    def _get_coin(self, symbol: str) -> SimulatedCoin:
-        """Accept ETH, ETHUSDT or ETH/USDT."""
-        base = symbol.replace("/", "").removesuffix("USDT")
-        if coin := self._market.coins.get(f"{base}USDT"):
+    def _require_coin(self, symbol: str) -> SimulatedCoin:
+        if coin := self._market.coins.get(symbol):
             return coin
         raise HTTPException(HTTPStatus.NOT_FOUND, f"The market has no symbol {symbol}")
 

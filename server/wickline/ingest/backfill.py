@@ -44,7 +44,7 @@ class Backfiller:
             await run_transaction(store_market_history)
 
     def _can_omit(self, coin: Coin) -> bool:
-        return coin.symbol != BTC_SYMBOL and self._tasks.has_kept_failing(coin.symbol)
+        return coin.symbol != BTC_SYMBOL and self._tasks.has_persistent_failure(coin.symbol)
 
     async def _backfill_coin(self, coin: Coin) -> bool:
         if coin.last_close_time is None:

@@ -89,8 +89,8 @@ class CoinTasks:
         is_backing_off = time.monotonic() < self._retry_times.get(symbol, 0)
         return symbol not in self._running_symbols and not is_backing_off
 
-    def has_kept_failing(self, symbol: str) -> bool:
-        """Return whether the coin has failed many times in a row, and is not being retried now."""
+    def has_persistent_failure(self, symbol: str) -> bool:
+        """Return whether the coin is idle after `PERSISTENT_FAILURE_COUNT` failures in a row."""
         is_running = symbol in self._running_symbols
         return not is_running and self._failure_counts[symbol] >= PERSISTENT_FAILURE_COUNT
 
