@@ -26,11 +26,25 @@ OPERATIONS = {
 }
 
 
+def send_operation(client, operation, headers):
+    method, path = operation.split()
+    url = re.sub(r"\{\w+\}", str(uuid4()), path)
+    return client.request(method, url, params={"symbol": "ETHUSDT", "tf": "1h"}, headers=headers)
+
+
 @pytest.mark.parametrize("operation", sorted(OPERATIONS - PUBLIC_OPERATIONS))
 def test_an_anonymous_caller_gets_401(client, operation):
-    method, path = operation.split()
+    response = send_operation(client, operation, headers={})
 
-    response = client.request(method, re.sub(r"\{\w+\}", str(uuid4()), path))
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("operation", sorted(OPERATIONS - PUBLIC_OPERATIONS))
+def test_a_revoked_token_gets_401(session, client, user, headers, operation):
+    user.token_version += 1
+    session.commit()
+
+    response = send_operation(client, operation, headers)
 
     assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 

@@ -4,7 +4,12 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from wickline.accounts.models import User
-from wickline.accounts.tokens import InvalidSessionError, authenticate_token
+from wickline.accounts.tokens import (
+    InvalidSessionError,
+    TokenClaims,
+    authenticate_user,
+    decode_token,
+)
 from wickline.core.dependencies import DatabaseSession
 
 BearerCredentials = Annotated[
@@ -12,10 +17,18 @@ BearerCredentials = Annotated[
 ]
 
 
-def get_current_user(session: DatabaseSession, credentials: BearerCredentials) -> User:
+async def get_token_claims(credentials: BearerCredentials) -> TokenClaims:
     if credentials is None:
         raise InvalidSessionError
-    return authenticate_token(session, credentials.credentials).user
+    return decode_token(credentials.credentials)
+
+
+# The token may have been revoked: a route must pass these to `authenticate_claims`.
+BearerClaims = Annotated[TokenClaims, Depends(get_token_claims)]
+
+
+def get_current_user(claims: BearerClaims, session: DatabaseSession) -> User:
+    return authenticate_user(session, claims)
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -2,9 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 import jwt
+from sqlalchemy import Row, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from wickline.accounts.models import User
@@ -23,11 +26,15 @@ class InvalidSessionError(UnauthorizedError):
 
 
 @dataclass(frozen=True)
-class Authentication:
-    user: User
+class TokenClaims:
+    """The contents of a token whose signature and expiry are valid."""
+
+    user_id: UUID
+    token_version: int
     expires_at: datetime
 
 
+@cache
 def load_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
@@ -42,7 +49,7 @@ def issue_token(user: User) -> str:
     return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, token: str) -> Authentication:
+def decode_token(token: str) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
@@ -52,7 +59,32 @@ def authenticate_token(session: Session, token: str) -> Authentication:
         )
     except jwt.InvalidTokenError:
         raise InvalidSessionError from None
-    user = session.get(User, UUID(claims["sub"]))
-    if user is None or user.token_version != claims["version"]:
+    return TokenClaims(
+        UUID(claims["sub"]), claims["version"], datetime.fromtimestamp(claims["exp"], UTC)
+    )
+
+
+def select_token_user(*columns: Any) -> Select[*tuple[Any, ...]]:
+    """Return a query for `authenticate_claims` that reads `columns` if the token is still valid."""
+    return select(*columns).where(
+        User.id == bindparam("user_id"), User.token_version == bindparam("token_version")
+    )
+
+
+def authenticate_claims(
+    session: Session, claims: TokenClaims, query: Select[*tuple[Any, ...]], **parameters: object
+) -> Row[*tuple[Any, ...]]:
+    """Return the row of `query`, or raise if the account was deleted or the token revoked."""
+    token_parameters = {"user_id": claims.user_id, "token_version": claims.token_version}
+    row = session.execute(query, parameters | token_parameters).one_or_none()
+    if row is None:
         raise InvalidSessionError
-    return Authentication(user, datetime.fromtimestamp(claims["exp"], UTC))
+    return row
+
+
+SELECT_USER = select_token_user(User)
+
+
+def authenticate_user(session: Session, claims: TokenClaims) -> User:
+    user: User = authenticate_claims(session, claims, SELECT_USER)[0]
+    return user

@@ -56,6 +56,12 @@ def get_engine() -> Engine:
     )
 
 
+@cache
+def get_autocommit_engine() -> Engine:
+    """Shares the pool of `get_engine`, and saves a reader the round trips of BEGIN and COMMIT."""
+    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+
+
 def create_session() -> Session:
     return Session(get_engine(), expire_on_commit=False)
 

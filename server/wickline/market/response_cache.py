@@ -9,7 +9,7 @@ from fastapi import Request, Response
 from pydantic_core import to_json
 
 MAX_CACHED_BYTES = 32 * 1024 * 1024
-COMPRESSION_LEVEL = 3
+COMPRESSION_LEVEL = 1
 
 
 # The condition makes concurrent requests for one key wait for a single computation.

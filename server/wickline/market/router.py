@@ -2,9 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from wickline.accounts.dependencies import CurrentUser
+from wickline.accounts.dependencies import BearerClaims, CurrentUser
 from wickline.core.clock import get_wall_time
-from wickline.core.dependencies import DatabaseSession
+from wickline.core.dependencies import DatabaseSession, ReadSession
 from wickline.core.errors import InvalidFieldError
 from wickline.engine.timeframes import Timeframe
 from wickline.market.chart import CandlePage, list_chart_candles
@@ -20,8 +20,14 @@ from wickline.market.schemas import (
     ScreenerRow,
 )
 from wickline.market.screener import build_market_overview, build_screener_rows
-from wickline.market.versions import get_coins_version, get_market_version, get_snapshots_version
-from wickline.plans.limits import require_timeframes
+from wickline.market.versions import (
+    SELECT_COINS_VERSION,
+    SELECT_MARKET_VERSION,
+    SELECT_SERIES_VERSION,
+    SELECT_SNAPSHOTS_VERSION,
+    authenticate_with_version,
+)
+from wickline.plans.limits import PLAN_LIMITS, require_timeframes
 from wickline.schema import Symbol
 
 DEFAULT_CANDLE_COUNT = 300
@@ -34,32 +40,35 @@ router = APIRouter(tags=["market"])
 
 
 @router.get("/market", response_model=MarketOverview)
-def get_market_overview(request: Request, session: DatabaseSession, _: CurrentUser) -> Response:
+def get_market_overview(request: Request, claims: BearerClaims, session: ReadSession) -> Response:
     """The state of the market and the feed. `marketTime` is accurate to a second."""
+    _, version = authenticate_with_version(session, claims, SELECT_MARKET_VERSION)
     return create_cached_response(
         request,
-        (int(get_wall_time().timestamp()), get_market_version(session)),
+        (int(get_wall_time().timestamp()), version),
         lambda: build_market_overview(session),
     )
 
 
 @router.get("/screener", response_model=list[ScreenerRow])
-def list_screener_rows(request: Request, session: DatabaseSession, user: CurrentUser) -> Response:
+def list_screener_rows(request: Request, claims: BearerClaims, session: ReadSession) -> Response:
     """Each ranked coin with its label and RSI on every timeframe of the user's plan."""
-    timeframes = tuple(user.limits.timeframes)
+    plan, version = authenticate_with_version(session, claims, SELECT_COINS_VERSION)
+    timeframes = tuple(PLAN_LIMITS[plan].timeframes)
     return create_cached_response(
         request,
-        (timeframes, get_coins_version(session)),
+        (timeframes, version),
         lambda: build_screener_rows(session, timeframes),
     )
 
 
 @router.get("/coins", response_model=list[CoinSummary])
-def list_coins(request: Request, session: DatabaseSession, _: CurrentUser) -> Response:
+def list_coins(request: Request, claims: BearerClaims, session: ReadSession) -> Response:
     """The ranked coins, by rank."""
+    _, version = authenticate_with_version(session, claims, SELECT_COINS_VERSION)
     return create_cached_response(
         request,
-        get_coins_version(session),
+        version,
         lambda: [CoinSummary.model_validate(coin) for coin in list_ranked_coins(session)],
     )
 
@@ -74,13 +83,14 @@ def get_coin_detail(symbol: Symbol, session: DatabaseSession, user: CurrentUser)
 
 @router.get("/snapshots", response_model=list[IndicatorSnapshot])
 def list_indicator_snapshots(
-    tf: Timeframe, request: Request, session: DatabaseSession, user: CurrentUser
+    tf: Timeframe, request: Request, claims: BearerClaims, session: ReadSession
 ) -> Response:
     """The newest snapshot of each ranked coin, by rank."""
-    require_timeframes(user.plan, [tf])
+    plan, version = authenticate_with_version(session, claims, SELECT_SNAPSHOTS_VERSION)
+    require_timeframes(plan, [tf])
     return create_cached_response(
         request,
-        (tf, get_snapshots_version(session)),
+        (tf, version),
         lambda: [
             IndicatorSnapshot.model_validate(row) for row in list_ranked_snapshots(session, tf)
         ],
@@ -92,8 +102,8 @@ def list_candles(
     symbol: Symbol,
     tf: Timeframe,
     request: Request,
-    session: DatabaseSession,
-    user: CurrentUser,
+    claims: BearerClaims,
+    session: ReadSession,
     limit: Annotated[int, Query(ge=1, le=MAX_CANDLE_COUNT)] = DEFAULT_CANDLE_COUNT,
     before: TimeQuery = None,
     around: TimeQuery = None,
@@ -103,13 +113,13 @@ def list_candles(
     The page holds the newest candles, those that open before `before`, or those around `around`.
     A page of fewer than `limit` candles begins at the start of the coin's series.
     """
-    require_timeframes(user.plan, [tf])
+    plan, version = authenticate_with_version(session, claims, SELECT_SERIES_VERSION, symbol=symbol)
+    require_timeframes(plan, [tf])
     if before is not None and around is not None:
         raise InvalidFieldError("around", "cannot be combined with before")
-    coin = get_coin(session, symbol)
     page = CandlePage(limit, before, around)
     return create_cached_response(
         request,
-        (coin.series_id, coin.last_close_time, tf, page),
+        (symbol, tf, page, version),
         lambda: list_chart_candles(session, symbol, tf, page),
     )

@@ -4,11 +4,17 @@ The ingest process commits candles and snapshots together with a change to their
 cache keyed on these digests is therefore never out of date, and needs no invalidation message.
 """
 
-from sqlalchemy import Select, SQLColumnExpression, func, literal, select
+from functools import cache
+from typing import Any
+
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
+from wickline.accounts.models import User
+from wickline.accounts.tokens import TokenClaims, authenticate_claims, select_token_user
 from wickline.market.models import Coin, FeedState, MarketState, SentimentReading
+from wickline.plans.limits import Plan
 
 
 def _select_digest(*columns: SQLColumnExpression[object]) -> Select[str]:
@@ -18,10 +24,13 @@ def _select_digest(*columns: SQLColumnExpression[object]) -> Select[str]:
 
 
 SNAPSHOT_COLUMNS = (Coin.series_id, Coin.last_close_time, Coin.history_ready)
+# Changes with the ranking and with any ranked coin's snapshots.
 SELECT_SNAPSHOTS_VERSION = _select_digest(*SNAPSHOT_COLUMNS)
+# Also changes with any ranked coin's price and backfill progress.
 SELECT_COINS_VERSION = _select_digest(
     *SNAPSHOT_COLUMNS, Coin.rank, Coin.last_price, Coin.change_24h_pct, Coin.backfill_cursor_time
 )
+# Also changes with the feed's state, market state and sentiment.
 SELECT_MARKET_VERSION: Select[str] = select(
     func.concat_ws(
         ",",
@@ -32,18 +41,25 @@ SELECT_MARKET_VERSION: Select[str] = select(
         select(func.max(SentimentReading.time)).scalar_subquery(),
     )
 )
+# Changes with the candles of the coin `symbol`, ranked or not.
+SELECT_SERIES_VERSION: Select[str] = select(
+    func.concat_ws(",", Coin.series_id, Coin.last_close_time)
+).where(Coin.symbol == bindparam("symbol"))
 
 
 def get_snapshots_version(session: Session) -> str | None:
-    """Return a value that changes with the ranking and with any ranked coin's snapshots."""
     return session.scalar(SELECT_SNAPSHOTS_VERSION)
 
 
-def get_coins_version(session: Session) -> str | None:
-    """Return a value that also changes with any ranked coin's price and backfill progress."""
-    return session.scalar(SELECT_COINS_VERSION)
+@cache
+def _select_plan_and_version(select_version: Select[str]) -> Select[*tuple[Any, ...]]:
+    return select_token_user(User.plan, select_version.scalar_subquery())
 
 
-def get_market_version(session: Session) -> str | None:
-    """Return a value that also changes with the feed's state, market state and sentiment."""
-    return session.scalar(SELECT_MARKET_VERSION)
+def authenticate_with_version(
+    session: Session, claims: TokenClaims, select_version: Select[str], **parameters: object
+) -> tuple[Plan, str | None]:
+    """Return the user's plan and the version in one query, which is all a cached request needs."""
+    query = _select_plan_and_version(select_version)
+    plan, version = authenticate_claims(session, claims, query, **parameters)
+    return plan, version

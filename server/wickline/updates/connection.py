@@ -11,7 +11,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from wickline.accounts.schemas import AccountChangedEvent, SessionsRevokedEvent
-from wickline.accounts.tokens import InvalidSessionError, authenticate_token
+from wickline.accounts.tokens import InvalidSessionError, authenticate_user, decode_token
 from wickline.core.clock import get_wall_time
 from wickline.core.database import open_transaction
 from wickline.engine.timeframes import Timeframe
@@ -32,10 +32,10 @@ class Access:
 
 
 def load_access(token: str) -> Access:
+    claims = decode_token(token)
     with open_transaction() as session:
-        authentication = authenticate_token(session, token)
-        user = authentication.user
-        return Access(user.id, user.limits.timeframes, authentication.expires_at)
+        user = authenticate_user(session, claims)
+        return Access(user.id, user.limits.timeframes, claims.expires_at)
 
 
 def serialize_for_access(delivery: Delivery, access: Access) -> str | None:
