@@ -14,7 +14,8 @@ BoolArray = NDArray[np.bool_]
 RELATIVE_TOLERANCE = 1e-9
 
 
-@njit(cache=True, nogil=True)
+# Holds the GIL: on the few values of a live window, a thread switch would cost more than the call.
+@njit(cache=True)
 def is_greater(left: FloatArray, right: FloatArray) -> BoolArray:
     """Return `left > right` beyond the tolerance; false where either value is NaN."""
     return left - right > RELATIVE_TOLERANCE * np.maximum(np.abs(left), np.abs(right))

@@ -75,7 +75,7 @@ def compare_values(left: FloatArray, comparator: Comparator, right: FloatArray) 
             return _find_upward_crosses(right, left)
 
 
-@njit(cache=True, nogil=True)
+@njit(cache=True)
 def _find_upward_crosses(left: FloatArray, right: FloatArray) -> BoolArray:
     """Return where `left` is above `right`, and was defined and not above on the prior candle."""
     is_above = is_greater(left, right)

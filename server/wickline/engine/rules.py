@@ -4,11 +4,11 @@ from enum import StrEnum
 from typing import Annotated, Self
 
 from pydantic import (
-    BeforeValidator,
     ConfigDict,
     Field,
     StrictBool,
     ValidationInfo,
+    WrapValidator,
     field_validator,
     model_validator,
 )
@@ -120,7 +120,10 @@ def parse_operand(operand: object) -> ValueOperand | IndicatorOperand:
     return ValueOperand.model_validate(operand)
 
 
-Operand = Annotated[ValueOperand | IndicatorOperand, BeforeValidator(parse_operand)]
+# The wrapped union validator is skipped: it would try both members again.
+Operand = Annotated[
+    ValueOperand | IndicatorOperand, WrapValidator(lambda operand, _: parse_operand(operand))
+]
 
 
 class Condition(RuleModel):

@@ -13,7 +13,7 @@ from wickline.engine.filters import EMPTY_MARKET_HISTORY, MARKET_STATE_TIMEFRAME
 from wickline.engine.simulation import Trade
 from wickline.engine.timeframes import DURATIONS_MS
 from wickline.live.models import LiveTrade
-from wickline.live.progress import CoinContext, DueStrategy, Progress, advance_strategy
+from wickline.live.progress import CoinContext, DueStrategy, Progress, advance_strategies
 from wickline.live.schemas import LiveEvaluatedEvent
 from wickline.live.window import load_window
 from wickline.market.clock import get_market_time
@@ -77,12 +77,7 @@ def evaluate_strategies(session: Session, symbol: str) -> None:
     if not strategies:
         return
     context = load_context(session, symbol, base, strategies)
-    progresses = [
-        progress
-        for strategy in strategies
-        if (progress := advance_strategy(strategy, context)) is not None
-    ]
-    if progresses:
+    if progresses := advance_strategies(strategies, context):
         store_progress(session, progresses)
         event = LiveEvaluatedEvent(type="liveEvaluated", symbol=symbol)
         publish_after_commit(session, event, user_id=None)

@@ -1,17 +1,18 @@
-"""Advances one live strategy over its new bars, without I/O."""
+"""Advances a coin's live strategies over their new bars, without I/O."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from pydantic_core import from_json
-
 from wickline.alerts.creation import AlertValues
 from wickline.engine.arrays import convert_to_decimal
+from wickline.engine.candles import Candles
 from wickline.engine.filters import MARKET_STATE_TIMEFRAME, MarketHistory
 from wickline.engine.rules import Direction, StrategyRules
-from wickline.engine.signals import Signals, compute_signals
+from wickline.engine.signals import Signals, compute_entry_signals
 from wickline.engine.simulation import (
     Position,
     PositionPhase,
@@ -51,6 +52,15 @@ class CoinContext:
     market_time: int
 
 
+@dataclass(frozen=True, eq=False)
+class NewBar:
+    """A bar that a strategy has yet to evaluate, at `index` in the window."""
+
+    index: int
+    candle: Candles
+    close_time: int
+
+
 @dataclass(slots=True)
 class Progress:
     strategy: DueStrategy
@@ -67,31 +77,55 @@ def get_market_horizon(market: MarketHistory) -> int:
     return int(market.state_close_time[-1]) + MARKET_STATE_TIMEFRAME.duration_ms - 1
 
 
-def advance_strategy(strategy: DueStrategy, context: CoinContext) -> Progress | None:
-    """Simulate the bars since the last evaluated close. Return None if none can be evaluated."""
-    timeframe = strategy.timeframe
+def advance_strategies(strategies: Sequence[DueStrategy], context: CoinContext) -> list[Progress]:
+    """Simulate the bars since each last evaluated close, omitting strategies that have none."""
+    # A coin's strategies have only a few distinct sets of new bars, so each is built once.
+    groups = defaultdict(list)
+    for strategy in strategies:
+        key = (strategy.timeframe, strategy.last_evaluated_close, strategy.has_market_filters)
+        groups[key].append(strategy)
+    progresses = []
+    for key, group in groups.items():
+        if new_bars := list_new_bars(context, *key):
+            progresses += [advance_strategy(strategy, new_bars, context) for strategy in group]
+    return progresses
+
+
+def list_new_bars(
+    context: CoinContext, timeframe: Timeframe, last_evaluated_close: int, has_market_filters: bool
+) -> list[NewBar]:
     bars = context.window.bars[timeframe]
     end_time = bars.candles.last_close_time
     if is_stale(end_time, timeframe, context.market_time):
-        return None
-    if strategy.has_market_filters:
+        return []
+    if has_market_filters:
         end_time = min(end_time, get_market_horizon(context.market))
-    new_bars = bars.candles.find_range(strategy.last_evaluated_close, end_time)
-    if new_bars.start == new_bars.stop:
-        return None
+    selection = bars.candles.find_range(last_evaluated_close, end_time)
+    return [
+        NewBar(index, bars.candles[index : index + 1], int(bars.indicators.close_time[index]))
+        for index in range(selection.start, selection.stop)
+    ]
 
-    rules = StrategyRules.model_validate(from_json(strategy.rules_json))
-    signals = compute_signals(rules, context.window.evaluator, context.market)
-    signals = Signals(signals.entry & bars.arrived_on_time, signals.exit)
+
+def advance_strategy(
+    strategy: DueStrategy, new_bars: Sequence[NewBar], context: CoinContext
+) -> Progress:
+    timeframe, evaluator = strategy.timeframe, context.window.evaluator
+    rules = StrategyRules.model_validate_json(strategy.rules_json)
+    entry_signals = compute_entry_signals(rules, timeframe, evaluator, context.market)
+    entry_signals &= context.window.bars[timeframe].arrived_on_time
+    progress = Progress(strategy, strategy.position, new_bars[-1].close_time)
+    # Most strategies are flat and have no entry signal, so their exits need no evaluation.
+    is_flat = strategy.position.phase is PositionPhase.FLAT
+    if is_flat and not any(entry_signals[bar.index] for bar in new_bars):
+        return progress
+
+    signals = Signals(entry_signals, evaluator.evaluate_groups(rules.exits.conditions, timeframe))
     exits = create_exit_parameters(rules.direction, rules.exits)
-    last_close = int(bars.indicators.close_time[new_bars.stop - 1])
-    progress = Progress(strategy, strategy.position, last_close)
-    for index in range(new_bars.start, new_bars.stop):
-        if progress.position.phase is PositionPhase.FLAT and not signals.entry[index]:
-            continue
-        bar = slice(index, index + 1)
+    for bar in new_bars:
+        bar_signals = signals.select_range(slice(bar.index, bar.index + 1))
         progress.position, transition, trade = advance_position(
-            bars.candles[bar], signals.select_range(bar), exits, progress.position
+            bar.candle, bar_signals, exits, progress.position
         )
         if transition is not None:
             progress.alerts.append(build_alert(strategy, rules, transition, context))

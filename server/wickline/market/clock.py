@@ -8,6 +8,7 @@ from wickline.engine.timeframes import Timeframe, floor_time
 from wickline.market.models import FeedState
 
 STALE_AFTER_BAR_COUNT = 2
+SELECT_CLOCK_OFFSET = select(FeedState.clock_offset_ms)
 
 
 def get_wall_time_ms() -> int:
@@ -15,7 +16,7 @@ def get_wall_time_ms() -> int:
 
 
 def get_market_time(session: Session) -> int:
-    clock_offset_ms = session.scalar(select(FeedState.clock_offset_ms))
+    clock_offset_ms = session.scalar(SELECT_CLOCK_OFFSET)
     return get_wall_time_ms() + (clock_offset_ms or 0)
 
 

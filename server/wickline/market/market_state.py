@@ -3,7 +3,7 @@
 from collections import Counter
 
 import numpy as np
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from wickline.engine.filters import (
@@ -22,24 +22,29 @@ from wickline.engine.timeframes import floor_time
 from wickline.market.coins import BTC_SYMBOL
 from wickline.market.models import Coin, MarketState, SentimentReading, Snapshot
 
+SELECT_STATES = (
+    select(
+        MarketState.time,
+        MarketState.btc_trend,
+        MarketState.breadth_up_pct,
+        MarketState.breadth_down_pct,
+    )
+    .where(MarketState.time >= bindparam("start_time"))
+    .order_by(MarketState.time)
+)
+SELECT_READINGS = (
+    select(SentimentReading.time, SentimentReading.value)
+    .where(SentimentReading.time >= bindparam("start_time"))
+    .order_by(SentimentReading.time)
+)
+
 
 def load_market_history(session: Session, *, from_time: int = 0) -> MarketHistory:
     """Return the states and readings that apply to any close at or after `from_time`."""
-    states = session.execute(
-        select(
-            MarketState.time,
-            MarketState.btc_trend,
-            MarketState.breadth_up_pct,
-            MarketState.breadth_down_pct,
-        )
-        .where(MarketState.time >= floor_time(from_time, MARKET_STATE_TIMEFRAME))
-        .order_by(MarketState.time)
-    )
-    readings = session.execute(
-        select(SentimentReading.time, SentimentReading.value)
-        .where(SentimentReading.time >= from_time - SENTIMENT_DELAY_MS - SENTIMENT_VALIDITY_MS)
-        .order_by(SentimentReading.time)
-    )
+    first_state_time = floor_time(from_time, MARKET_STATE_TIMEFRAME)
+    first_reading_time = from_time - SENTIMENT_DELAY_MS - SENTIMENT_VALIDITY_MS
+    states = session.execute(SELECT_STATES, {"start_time": first_state_time})
+    readings = session.execute(SELECT_READINGS, {"start_time": first_reading_time})
     return create_market_history(
         [MarketStatePoint(*row) for row in states], [SentimentPoint(*row) for row in readings]
     )
