@@ -1,5 +1,6 @@
-from functools import cache
+import threading
 
+from cachetools import cached
 from redis import Redis
 
 from wickline.core.settings import get_settings
@@ -7,7 +8,9 @@ from wickline.core.settings import get_settings
 SOCKET_TIMEOUT_SECONDS = 5
 
 
-@cache
+# Without the condition, two threads could each create a client, and the collection of the
+# discarded one would close a connection that is in use.
+@cached({}, condition=threading.Condition())
 def get_redis() -> Redis:
     return Redis.from_url(
         get_settings().redis_url.get_secret_value(),
