@@ -62,12 +62,24 @@ class PushGateway:
 
     async def receive_notifications(self, request: GorushRequest) -> dict[str, object]:
         targets = [(token, item) for item in request.notifications for token in item.tokens]
-        logs = [log for target in targets if (log := await self.deliver_push(*target))]
+        behaviors = [self.behaviors.consume_behavior(token) for token, _ in targets]
+        delay_seconds = max(behavior.delay_seconds for behavior in behaviors)
+        if any(behavior.outcome == "outage" for behavior in behaviors):
+            await asyncio.sleep(delay_seconds)
+            raise HTTPException(HTTPStatus.SERVICE_UNAVAILABLE, "The gateway is down.")
+        logs = [
+            log
+            for (token, item), behavior in zip(targets, behaviors, strict=True)
+            if (log := self.deliver_push(token, item, behavior))
+        ]
+        # The delay follows the recording, like a response that is slow or lost.
+        await asyncio.sleep(delay_seconds)
         return {"success": "ok", "counts": len(targets), "logs": logs}
 
-    async def deliver_push(self, token: str, item: GorushNotification) -> dict[str, str] | None:
+    def deliver_push(
+        self, token: str, item: GorushNotification, behavior: PushBehavior
+    ) -> dict[str, str] | None:
         """Record the push, or return the log entry of its failure."""
-        behavior = self.behaviors.consume_behavior(token)
         platform = PLATFORM_NAMES[item.platform]
         if behavior.outcome == "succeed":
             self.inbox.append(
@@ -80,11 +92,6 @@ class PushGateway:
                     data=item.data,
                 )
             )
-        # The delay follows the recording, like a response that is slow or lost.
-        await asyncio.sleep(behavior.delay_seconds)
-        if behavior.outcome == "outage":
-            raise HTTPException(HTTPStatus.SERVICE_UNAVAILABLE, "The gateway is down.")
-        if behavior.outcome == "succeed":
             return None
         is_dead = behavior.outcome == "unregistered"
         return {

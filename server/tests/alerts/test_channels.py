@@ -5,7 +5,6 @@ from tests.factories.alerts import create_device, link_chat, list_stored_alerts
 from wickline.accounts.models import PushToken
 from wickline.adapters.notifications import SendResult
 from wickline.alerts.channels import MAX_DEVICES_PER_USER
-from wickline.alerts.destinations import Device
 from wickline.core.settings import get_settings
 
 
@@ -118,9 +117,9 @@ def test_a_test_alert_holds_no_database_session_while_it_is_sent(
 
     def count_free_sessions(*_):
         free_session_counts.append(client.app.state.session_semaphore.value)
-        return SendResult.ACCEPTED
+        return [SendResult.ACCEPTED]
 
-    monkeypatch.setattr(Device, "send_notification", count_free_sessions)
+    monkeypatch.setattr("wickline.alerts.sending.send_pushes", count_free_sessions)
     client.post("/me/test-alert", headers=headers).raise_for_status()
 
     assert free_session_counts == [get_settings().database_pool_size]

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from tests.support.servers import serve_router
 from wickline.adapters.notifications import Notification, SendResult
-from wickline.adapters.push_gateway import build_push_payload, send_push
+from wickline.adapters.push_gateway import Push, build_push_payload, send_pushes
 
 NOTIFICATION = Notification(uuid4(), uuid4(), "ETH long entry", "Dip: price 100.")
 ALERT_ID = str(NOTIFICATION.id)
@@ -35,7 +35,11 @@ def test_a_push_carries_the_ids_where_expo_notifications_reads_them(channels):
     "response",
     [
         pytest.param({"counts": 0, "logs": []}, id="platform disabled"),
-        pytest.param({"counts": 1, "logs": [{"error": "BadDeviceToken"}]}, id="wrong environment"),
+        pytest.param(
+            {"counts": 1, "logs": [{"notif_id": f"{ALERT_ID}/0", "error": "BadDeviceToken"}]},
+            id="wrong environment",
+        ),
+        pytest.param({"counts": 1, "logs": [{"error": "Unregistered"}]}, id="error without an id"),
         pytest.param({"status": "ok"}, id="not a gateway"),
     ],
 )
@@ -45,4 +49,14 @@ def test_a_refusal_with_status_200_is_a_failure_that_keeps_the_token(override_se
     with serve_router(router) as url:
         override_settings(push_gateway_url=url)
 
-        assert send_push("token", "android", NOTIFICATION) is SendResult.FAILED
+        assert send_pushes("android", [Push("token", NOTIFICATION)]) == [SendResult.FAILED]
+
+
+def test_each_push_of_a_request_gets_its_own_result(channels):
+    tokens = [uuid4().hex for _ in range(3)]
+    channels.set_push_behavior(tokens[0], outcome="unregistered")
+    channels.set_push_behavior(tokens[2], outcome="fail")
+
+    results = send_pushes("ios", [Push(token, NOTIFICATION) for token in tokens])
+
+    assert results == [SendResult.DESTINATION_GONE, SendResult.ACCEPTED, SendResult.FAILED]

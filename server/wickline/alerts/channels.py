@@ -15,11 +15,11 @@ from wickline.alerts.destinations import (
     is_channel_available,
     load_destinations,
     remove_destination,
-    send_notifications,
 )
 from wickline.alerts.events import publish_channels_changed
 from wickline.alerts.models import AlertChannel, DeliveryStatus
 from wickline.alerts.schemas import AlertChannels, AlertDelivery, ChatChannel, PushChannel
+from wickline.alerts.sending import Message, send_messages
 from wickline.core.clock import get_wall_time
 from wickline.core.errors import ConflictError
 from wickline.core.settings import get_settings
@@ -83,8 +83,9 @@ def deliver_test_alert(destinations: Sequence[Destination]) -> dict[Destination,
     notification = Notification(
         uuid4(), None, "Wickline test alert", "Alerts from your live strategies will arrive here."
     )
-    results = send_notifications([(destination, notification) for destination in destinations])
-    return dict(zip(destinations, results, strict=True))
+    messages = [Message(destination, notification) for destination in destinations]
+    results = send_messages(messages)
+    return {message.destination: results[message] for message in messages}
 
 
 def record_test_results(

@@ -10,15 +10,11 @@ from sqlalchemy import ScalarSelect, bindparam, exists, select, text
 from sqlalchemy.orm import Session, aliased
 
 from wickline.adapters.notifications import SendResult
-from wickline.alerts.destinations import (
-    Destination,
-    load_destinations,
-    remove_destination,
-    send_notifications,
-)
+from wickline.alerts.destinations import Destination, load_destinations, remove_destination
 from wickline.alerts.events import publish_alerts_changed
 from wickline.alerts.messages import build_notification
 from wickline.alerts.models import Alert, AlertChannel, Delivery, DeliveryStatus
+from wickline.alerts.sending import Message, send_messages
 from wickline.core.clock import get_wall_time
 from wickline.core.database import open_transaction, run_after_commit
 from wickline.core.queue import Queue, enqueue_task
@@ -123,17 +119,15 @@ def attempt_deliveries(
 ) -> set[Destination]:
     """Send `batch` and record the results. Return the destinations that no longer exist."""
     destinations = load_destinations(session, channel, {alert.user_id for _, alert in batch})
-    requests = [
-        (destination, build_notification(alert))
+    messages = [
+        Message(destination, build_notification(alert))
         for delivery, alert in batch
         for destination in destinations.get(alert.user_id, [])
         if destination.address not in delivery.reached_addresses
     ]
     results_by_alert: dict[UUID, dict[str, SendResult]] = defaultdict(dict)
     dead_destinations = set()
-    for (destination, notification), result in zip(
-        requests, send_notifications(requests), strict=True
-    ):
+    for (destination, notification), result in send_messages(messages).items():
         results_by_alert[notification.id][destination.address] = result
         if result is SendResult.DESTINATION_GONE:
             dead_destinations.add(destination)

@@ -1,8 +1,7 @@
 """Where a user's alerts go now: each registered device, and the linked chat."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Collection
 from dataclasses import dataclass
 from typing import ClassVar
 from uuid import UUID
@@ -11,14 +10,9 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from wickline.accounts.models import PushPlatform, PushToken, User
-from wickline.adapters.chat_bridge import send_chat_message
-from wickline.adapters.notifications import Notification, SendResult
-from wickline.adapters.push_gateway import send_push
 from wickline.alerts.events import publish_channels_changed
 from wickline.alerts.models import AlertChannel
 from wickline.core.settings import get_settings
-
-MAX_CONCURRENT_REQUESTS = 128
 
 IS_LISTED_USER = User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 SELECT_DEVICES = (
@@ -27,8 +21,6 @@ SELECT_DEVICES = (
     .where(IS_LISTED_USER, User.push_enabled)
 )
 SELECT_CHATS = select(User.id, User.chat_id).where(IS_LISTED_USER, User.chat_id.is_not(None))
-
-request_executor = ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, thread_name_prefix="delivery")
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,9 +31,6 @@ class Device:
     address: str
     platform: PushPlatform
 
-    def send_notification(self, notification: Notification) -> SendResult:
-        return send_push(self.address, self.platform, notification)
-
 
 @dataclass(frozen=True, slots=True)
 class Chat:
@@ -49,9 +38,6 @@ class Chat:
 
     user_id: UUID
     address: str
-
-    def send_notification(self, notification: Notification) -> SendResult:
-        return send_chat_message(self.address, notification)
 
 
 Destination = Device | Chat
@@ -77,17 +63,6 @@ def load_destinations(
         destination = destination_class(*row)
         destinations[destination.user_id].append(destination)
     return dict(destinations)
-
-
-def send_notifications(
-    requests: Sequence[tuple[Destination, Notification]],
-) -> list[SendResult]:
-    """Send concurrently, so that a slow destination delays no other. Results keep the order."""
-    futures = [
-        request_executor.submit(destination.send_notification, notification)
-        for destination, notification in requests
-    ]
-    return [future.result() for future in futures]
 
 
 def remove_push_token(session: Session, user_id: UUID, token: str) -> None:
