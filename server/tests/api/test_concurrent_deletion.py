@@ -7,14 +7,17 @@ from sqlalchemy import select, text, update
 
 from tests.factories.accounts import create_user
 from tests.factories.alerts import create_alerts, list_stored_alerts
+from tests.factories.backtests import create_active_rules, post_backtest
 from tests.factories.market import create_coin
-from tests.factories.strategies import create_live_strategy
+from tests.factories.strategies import create_live_strategy, create_strategy
 from tests.support.locks import run_blocked_actions
+from tests.support.queue import run_queued_tasks
 from wickline.accounts.models import User
 from wickline.accounts.service import delete_user
 from wickline.alerts.history import mark_read_through
 from wickline.alerts.models import Alert
 from wickline.core.database import open_transaction
+from wickline.core.queue import Queue
 from wickline.strategies.activation import pause_strategies
 from wickline.strategies.models import PauseReason, Strategy
 from wickline.strategies.service import delete_strategy
@@ -98,3 +101,18 @@ def test_a_strategy_is_deleted_while_its_alerts_are_marked_read(session, user):
 
     alerts = [(alert.is_read, alert.strategy_id) for alert in list_stored_alerts(session)]
     assert alerts == [(True, None)] * 3
+
+
+def test_a_strategy_is_deleted_while_its_backtest_stores_a_result(client, session, user, headers):
+    create_coin(session)
+    strategy = create_strategy(session, user, rules=create_active_rules())
+    post_backtest(client, headers, strategy).raise_for_status()
+
+    # The table lock stops the worker after it has locked the run, and before its last write.
+    _, response = run_blocked_actions(
+        lambda blocker: blocker.execute(text("LOCK TABLE significance_tests IN SHARE MODE")),
+        lambda: run_queued_tasks(Queue.JOBS),
+        lambda: client.delete(f"/strategies/{strategy.id}", headers=headers),
+    )
+
+    assert response.status_code == 204

@@ -109,9 +109,11 @@ def compute_backtest_result(
 
 
 def store_backtest_result(session: Session, run: BacktestRun, result: BacktestResult) -> None:
-    run.result = result.model_dump(mode="json")
     if result.trades > 0:
         submit_job(session, SignificanceTest(run_id=run.id))
+    # After the flush in `submit_job`: a second UPDATE of the run in one transaction would lock its
+    # strategy to check the foreign key, and deadlock with that strategy's deletion.
+    run.result = result.model_dump(mode="json")
 
 
 def compute_run_significance(
