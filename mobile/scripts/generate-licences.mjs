@@ -42,9 +42,12 @@ function listDependencyDirectories() {
   return [...directories].slice(1);
 }
 
-/** Removes the line breaks within paragraphs, so that the text wraps at the screen's width. */
+/** Removes horizontal rules and the line breaks within paragraphs, so that the text can wrap. */
 function unwrapParagraphs(text) {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{3,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 
