@@ -12,7 +12,7 @@ import { useUnseenPlanPauses } from './useUnseenPlanPauses';
 const GROUPS: { reason: PauseReason; title: string; advice: string }[] = [
   {
     reason: 'timeframe',
-    title: 'Use 30m candles',
+    title: 'Built on 30-minute candles',
     advice: '30m is part of Platinum. Edit them to use 1h or 4h, then go live again.',
   },
   {

@@ -112,7 +112,6 @@ export function UpgradeView({ billing, account, plans, reason }: UpgradeViewProp
   return (
     <PaywallLayout headline={describeLimit(reason, account.plan, account.limits)} footer={footer}>
       <OfflineBanner message="You're offline. Connect to change your plan." />
-      <PlanTable plans={plans} highlightedPlan={selection?.id ?? account.plan} />
       {storePlans.isPending && (
         <SkeletonGroup label="Loading prices">
           <Skeleton height={52} radius={radii.lg} />
@@ -139,6 +138,7 @@ export function UpgradeView({ billing, account, plans, reason }: UpgradeViewProp
           ))}
         </View>
       )}
+      <PlanTable plans={plans} highlightedPlan={selection?.id ?? suggestedPlan ?? account.plan} />
     </PaywallLayout>
   );
 }
