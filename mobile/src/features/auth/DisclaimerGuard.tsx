@@ -70,6 +70,6 @@ function SignOutButton() {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.sm },
+  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   actions: { flex: 1, gap: spacing.xs },
 });

@@ -47,6 +47,6 @@ export function DisclaimerPoints() {
 }
 
 const styles = StyleSheet.create({
-  points: { gap: spacing.xl, paddingVertical: spacing.sm },
+  points: { gap: spacing.lg, paddingTop: spacing.xs },
   text: { flex: 1, gap: 2 },
 });
