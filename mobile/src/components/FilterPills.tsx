@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 interface FilterPillProps {
   label: string;
+  /** Shown in place of `label`, which stays the accessible name. */
+  shortLabel?: string;
   isSelected: boolean;
   onPress: () => void;
   icon?: IconComponent;
@@ -18,6 +20,7 @@ interface FilterPillProps {
 
 export function FilterPill({
   label,
+  shortLabel,
   isSelected,
   onPress,
   icon,
@@ -45,7 +48,7 @@ export function FilterPill({
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.label}
         >
-          {label}
+          {shortLabel ?? label}
         </Text>
       </View>
     </Touchable>
@@ -54,7 +57,7 @@ export function FilterPill({
 
 interface FilterPillsProps<Value extends OptionValue> {
   label: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & Pick<FilterPillProps, 'shortLabel'>)[];
   value: Value | null;
   onChange: (value: Value) => void;
 }
@@ -73,6 +76,7 @@ export function FilterPills<Value extends OptionValue>({
           key={option.value}
           role="radio"
           label={option.label}
+          shortLabel={option.shortLabel}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -95,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 34,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -3,7 +3,7 @@ import { Tag } from '@/components';
 import type { Tone } from '@/theme';
 
 /** The arrow repeats the direction for users who cannot tell the colors apart. */
-const LABEL_STYLES: Record<Label, { arrow: string; tone: Tone }> = {
+export const LABEL_STYLES: Record<Label, { arrow: string; tone: Tone }> = {
   bullish: { arrow: '▲', tone: 'positive' },
   bearish: { arrow: '▼', tone: 'negative' },
   neutral: { arrow: '–', tone: 'neutral' },

@@ -8,7 +8,7 @@ import { createThemedStyles, fonts, radii, spacing, type ColorName } from '@/the
 
 const FEAR_BELOW = 45;
 const GREED_ABOVE = 55;
-const TILE_HEIGHT = 76;
+const TILE_HEIGHT = 84;
 
 const TREND_STYLES: Record<Trend, { text: string; color: ColorName }> = {
   up: { text: '▲ Up', color: 'positive' },
@@ -44,6 +44,15 @@ function describeCloseTime(state: StateProps['state']): string {
     : 'No reading is available yet.';
 }
 
+function TileCaption({ children }: { children: string | null }) {
+  const styles = useStyles();
+  return (
+    <Text variant="label" style={styles.caption}>
+      {children}
+    </Text>
+  );
+}
+
 function TrendTile({ state }: StateProps) {
   const style = state && TREND_STYLES[state.btcTrend];
   const explanation =
@@ -55,17 +64,18 @@ function TrendTile({ state }: StateProps) {
       value={style?.text ?? MISSING_VALUE}
       color={style?.color}
       explanation={`${explanation}\n\n${describeCloseTime(state)}`}
-    />
+    >
+      <TileCaption>4h vs EMA 50</TileCaption>
+    </MetricTile>
   );
 }
 
 function getSentimentName(fearGreed: number): string {
   if (fearGreed < FEAR_BELOW) return 'Fear';
-  return fearGreed > GREED_ABOVE ? 'Greed' : 'Neutral';
+  return fearGreed > GREED_ABOVE ? 'Greed' : 'Mixed';
 }
 
 function SentimentTile({ sentiment }: { sentiment: SentimentSummary | null | undefined }) {
-  const styles = useStyles();
   const explanation =
     "The fear and greed index rates the market's mood once a day, from 0 (extreme fear) to 100 " +
     `(extreme greed). Below ${FEAR_BELOW} counts as fear and above ${GREED_ABOVE} as greed.`;
@@ -82,9 +92,7 @@ function SentimentTile({ sentiment }: { sentiment: SentimentSummary | null | und
       }
       explanation={`${explanation}\n\n${source}`}
     >
-      <Text variant="label" style={styles.credit}>
-        {sentiment ? sentiment.credit : 'No reading'}
-      </Text>
+      <TileCaption>{sentiment ? sentiment.credit : 'No reading'}</TileCaption>
     </MetricTile>
   );
 }
@@ -115,7 +123,7 @@ function BreadthTile({ state }: StateProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  credit: { fontFamily: fonts.regular, letterSpacing: 0, textTransform: 'none' },
+  caption: { fontFamily: fonts.regular, letterSpacing: 0, textTransform: 'none' },
   track: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Timeframe } from '@/api/generated/types.gen';
-import { FilterPills, IconButton, playHaptic, Row, SearchField, type Option } from '@/components';
+import { FilterPills, IconButton, playHaptic, Row, SearchField } from '@/components';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
+import { LABEL_STYLES } from '@/features/market/TrendTag';
 import { spacing, useIsNarrowWindow } from '@/theme';
 
 import type { LabelFilter, RowFilters } from './selectRows';
@@ -18,11 +19,13 @@ interface ScreenerControlsProps {
   scanButton: ReactNode;
 }
 
-const LABEL_OPTIONS: Option<LabelFilter>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'bullish', label: 'Bullish' },
-  { value: 'bearish', label: 'Bearish' },
+const LABEL_FILTERS: { value: LabelFilter; name: string; shortName: string }[] = [
+  { value: 'all', name: 'All', shortName: 'All' },
+  { value: 'bullish', name: 'Bullish', shortName: LABEL_STYLES.bullish.arrow },
+  { value: 'bearish', name: 'Bearish', shortName: LABEL_STYLES.bearish.arrow },
 ];
+// In a narrower window the full names and their counts would wrap onto a second row.
+const MIN_FULL_NAME_WIDTH = 360;
 
 export function ScreenerControls({
   timeframe,
@@ -35,9 +38,11 @@ export function ScreenerControls({
   const isNarrow = useIsNarrowWindow();
   // In a narrow window the timeframe switch would leave room for three typed letters.
   const isSearchExpanded = isNarrow && filters.searchText !== '';
-  const countedOptions = LABEL_OPTIONS.map(({ value, label }) => ({
+  const hasShortNames = useIsNarrowWindow(MIN_FULL_NAME_WIDTH);
+  const labelOptions = LABEL_FILTERS.map(({ value, name, shortName }) => ({
     value,
-    label: `${label} ${counts[value]}`,
+    label: `${name} ${counts[value]}`,
+    shortLabel: hasShortNames ? `${shortName} ${counts[value]}` : undefined,
   }));
 
   return (
@@ -57,7 +62,7 @@ export function ScreenerControls({
       <Row gap="xs" justify="space-between">
         <FilterPills
           label="Trend"
-          options={isNarrow ? LABEL_OPTIONS : countedOptions}
+          options={labelOptions}
           value={filters.label}
           onChange={(label) => onFiltersChange({ ...filters, label })}
         />

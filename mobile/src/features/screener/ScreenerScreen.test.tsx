@@ -216,8 +216,8 @@ describe('market state', () => {
 
   test.each([
     [44, '44 Fear'],
-    [45, '45 Neutral'],
-    [55, '55 Neutral'],
+    [45, '45 Mixed'],
+    [55, '55 Mixed'],
     [56, '56 Greed'],
   ])('an index of %d reads "%s"', async (fearGreed, expected) => {
     await showScreener({
@@ -337,6 +337,12 @@ describe('in a narrow window', () => {
 
   beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 1 } }));
   afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('a trend filter shows an arrow with its count', async () => {
+    await showScreener();
+
+    expect(screen.getByRole('radio', { name: 'Bullish 2' })).toHaveTextContent('▲ 2');
+  });
 
   test('the search field replaces the timeframe switch until it is cleared', async () => {
     await showScreener();

@@ -24,26 +24,24 @@ export function ScanSummary({ scan, result, onClear, onCreateStrategy }: ScanSum
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Card aria-label="Scan result" style={styles.card}>
-      <Row align="flex-start">
-        <View style={styles.text}>
-          <Text role="heading" variant="bodyStrong">
-            {scan.name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {scan.description}
-          </Text>
-          {result && <MatchCount result={result} />}
-          {result &&
-            listCaveats(result, scan.rules).map((caveat) => (
-              <Text key={caveat} variant="caption" color="warning">
-                {caveat}
-              </Text>
-            ))}
-        </View>
+      <Row align="flex-start" style={styles.header}>
+        <Text role="heading" variant="bodyStrong" style={styles.name}>
+          {scan.name}
+        </Text>
         <View style={styles.clearButton}>
           <IconButton icon={X} label="Clear scan" variant="plain" onPress={onClear} />
         </View>
       </Row>
+      <Text variant="caption" color="textSecondary">
+        {scan.description}
+      </Text>
+      {result && <MatchCount result={result} />}
+      {result &&
+        listCaveats(result, scan.rules).map((caveat) => (
+          <Text key={caveat} variant="caption" color="warning">
+            {caveat}
+          </Text>
+        ))}
       {onCreateStrategy && (
         <Row style={styles.action}>
           <Button
@@ -94,8 +92,10 @@ function listCaveats(result: ScanResult, { filters, direction }: Rules): string[
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.md },
-  text: { flex: 1, gap: 2 },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  // Keeps the clear button's touch target above the text that it overlaps.
+  header: { zIndex: 1 },
+  name: { flex: 1 },
   clearButton: { margin: -spacing.md, marginLeft: 0 },
-  action: { marginBottom: -spacing.md },
+  action: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });
