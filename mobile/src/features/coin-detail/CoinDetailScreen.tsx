@@ -60,7 +60,7 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
   const footer = coin.active && <StrategyButtons symbol={symbol} timeframe={timeframe} />;
   return (
     <Screen header={header} footer={footer} onRefresh={refetchAll}>
-      <Row wrap justify="space-between">
+      <Row gap="xs">
         <CoinPrice coin={coin} />
         <TimeframeSwitch
           compact
@@ -68,12 +68,6 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
           onChange={(value) => navigation.setParams({ timeframe: value })}
         />
       </Row>
-      <CoinBanners
-        coin={coin}
-        timeframe={timeframe}
-        updatedAt={coinQuery.dataUpdatedAt}
-        isOutdated={coinQuery.isStale}
-      />
       <Row wrap gap="xs">
         {coin.active ? (
           <FeedStatusPill timeframe={timeframe} lastCloseTime={coin.lastCloseTime} />
@@ -82,6 +76,12 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
         )}
         <SampleDataTag />
       </Row>
+      <CoinBanners
+        coin={coin}
+        timeframe={timeframe}
+        updatedAt={coinQuery.dataUpdatedAt}
+        isOutdated={coinQuery.isStale}
+      />
       <CoinChart label={`${coin.base} ${timeframe} chart`} query={candlesQuery} />
     </Screen>
   );
