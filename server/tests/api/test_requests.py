@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.rules import build_condition, build_groups
 from wickline.api import create_routed_app
 
 PUBLIC_OPERATIONS = {
@@ -24,12 +25,15 @@ OPERATIONS = {
     for path, methods in create_routed_app().openapi()["paths"].items()
     for method in methods
 }
+# The market and scan routes read the account after they have validated the request.
+MARKET_QUERY = {"symbol": "ETHUSDT", "tf": "1h"}
+SCAN_BODY = {"entryGroups": build_groups([build_condition()]), "direction": "long"}
 
 
 def send_operation(client, operation, headers):
     method, path = operation.split()
     url = re.sub(r"\{\w+\}", str(uuid4()), path)
-    return client.request(method, url, params={"symbol": "ETHUSDT", "tf": "1h"}, headers=headers)
+    return client.request(method, url, params=MARKET_QUERY, json=SCAN_BODY, headers=headers)
 
 
 @pytest.mark.parametrize("operation", sorted(OPERATIONS - PUBLIC_OPERATIONS))
