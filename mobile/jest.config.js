@@ -34,4 +34,6 @@ module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   // A file's first render also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
+  // A worker's heap grows with each file, and above 1 GB it can miss Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '512MB',
 };
