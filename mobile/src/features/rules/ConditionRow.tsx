@@ -17,16 +17,24 @@ interface ConditionRowProps {
   onPress?: () => void;
 }
 
+/** Keeps a name such as "EMA 200" on one line. */
+function preventNumberWrap(name: string): string {
+  return name.replace(/ (?=\d)/, '\u00a0');
+}
+
 export function ConditionRow({ condition, detail, error, trailing, onPress }: ConditionRowProps) {
   const styles = useStyles();
+  const contentStyle = [styles.content, !!trailing && styles.beforeTrailing];
   const content = (
     <>
       <Tag label={condition.timeframe} tone={error ? 'negative' : 'selection'} />
       <View style={styles.text}>
         <Text color="textSecondary">
-          <Text variant="bodyStrong">{INDICATORS[condition.indicator].name}</Text>
+          <Text variant="bodyStrong">
+            {preventNumberWrap(INDICATORS[condition.indicator].name)}
+          </Text>
           {` ${COMPARATOR_NAMES[condition.comparator]} `}
-          <Text variant="bodyStrong">{getOperandName(condition)}</Text>
+          <Text variant="bodyStrong">{preventNumberWrap(getOperandName(condition))}</Text>
         </Text>
         {detail ? (
           <Text variant="dataSmall" color="textTertiary">
@@ -48,12 +56,12 @@ export function ConditionRow({ condition, detail, error, trailing, onPress }: Co
           aria-label={`Edit ${describeCondition(condition)}`}
           accessibilityHint={error}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -79,6 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  beforeTrailing: { paddingRight: 0 },
   text: { flex: 1, gap: 2 },
   trailing: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center' },
 }));

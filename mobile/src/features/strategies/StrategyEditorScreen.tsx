@@ -72,7 +72,7 @@ function EditorFallback({ isLoadingStorage }: { isLoadingStorage: boolean }) {
       title="This strategy was deleted"
       message="Its past alerts are still in the Alerts tab."
       action={{
-        label: 'See your strategies',
+        label: 'Open strategies',
         onPress: () => navigation.popTo('Tabs', { screen: 'Strategies' }),
       }}
     />

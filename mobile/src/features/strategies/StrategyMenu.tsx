@@ -23,9 +23,10 @@ interface StrategyMenuProps extends PropsWithChildren {
 
 function describeDeletion({ content, remote }: SavedStrategy): string {
   return [
-    `“${content.name}” and its backtests are deleted for good. Its past alerts stay.`,
+    `“${content.name}” and its backtests are deleted for good.`,
     remote?.status === 'live' && 'It stops sending alerts.',
     remote?.inPosition && POSITION_WARNING,
+    'Its past alerts stay in your history.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -4,7 +4,7 @@ import { getBaseAsset } from '@/features/market/symbols';
 import type { Draft } from './drafts/drafts';
 
 export const POSITION_WARNING =
-  'Its open position ends without a result, and you get no exit alert for it.';
+  'Its open position ends without a result, and you get no more alerts for it.';
 
 export function describeDraft({ rejection }: Draft): string {
   return rejection

@@ -3,11 +3,9 @@ import Diff from 'lucide-react-native/icons/diff';
 import { StyleSheet, View } from 'react-native';
 
 import type { Condition, Indicator } from '@/api/generated/types.gen';
-import { zComparator } from '@/api/generated/zod.gen';
 import {
   Button,
   Field,
-  FilterPills,
   IconButton,
   Row,
   SegmentedControl,
@@ -17,13 +15,9 @@ import {
 } from '@/components';
 import { useCoin } from '@/features/market/queries';
 import { TimeframeSwitch } from '@/features/market/TimeframeSwitch';
-import {
-  COMPARATOR_NAMES,
-  INDICATOR_IDS,
-  INDICATORS,
-  listComparableIndicators,
-} from '@/features/rules';
+import { INDICATOR_IDS, INDICATORS, listComparableIndicators } from '@/features/rules';
 
+import { ComparatorField } from './ComparatorField';
 import {
   getValueWarning,
   suggestOperand,
@@ -35,10 +29,6 @@ import {
 import { IndicatorSelect } from './IndicatorSelect';
 import { getVisibleError } from './useStrategyForm';
 
-const COMPARATOR_OPTIONS = zComparator.options.map((value) => ({
-  value,
-  label: COMPARATOR_NAMES[value],
-}));
 const OPERAND_KIND_OPTIONS = [
   { value: 'value', label: 'Value' },
   { value: 'indicator', label: 'Indicator' },
@@ -94,14 +84,10 @@ export function ConditionSheet({ symbol, condition, onDone, onClose }: Condition
           onChange={(value) => form.setFieldValue('timeframe', value)}
         />
       </Field>
-      <Field label="Comparison">
-        <FilterPills
-          label="Comparison"
-          options={COMPARATOR_OPTIONS}
-          value={values.comparator}
-          onChange={(value) => form.setFieldValue('comparator', value)}
-        />
-      </Field>
+      <ComparatorField
+        value={values.comparator}
+        onChange={(value) => form.setFieldValue('comparator', value)}
+      />
       <Field label="Compare with">
         <Row wrap align="flex-start">
           {comparableIndicators.length > 0 && (
@@ -164,6 +150,6 @@ export function ConditionSheet({ symbol, condition, onDone, onClose }: Condition
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexBasis: 160 },
+  value: { flexGrow: 1, flexBasis: 136 },
   indicator: { flexGrow: 1, flexBasis: 240 },
 });

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import type { StrategyResponse } from '@/api/generated/types.gen';
-import { Button, Text } from '@/components';
+import { Button } from '@/components';
 import { useStartBacktest } from '@/features/backtests/queries';
 
 import { useLiveToggle } from '../useLiveToggle';
@@ -48,12 +47,6 @@ export function EditorActions({ remote, isSaving, onSave }: EditorActionsProps) 
 
   return (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="warning" style={styles.notice}>
-          You’re offline. Backtest and {liveStrategy ? 'Pause' : 'Go live'} need a connection. Save
-          keeps a draft on this device.
-        </Text>
-      )}
       <Button label="Save" variant="secondary" {...getButtonProps('save')} />
       <Button label="Backtest" grow {...getButtonProps('backtest')} />
       <Button
@@ -65,5 +58,3 @@ export function EditorActions({ remote, isSaving, onSave }: EditorActionsProps) 
     </>
   );
 }
-
-const styles = StyleSheet.create({ notice: { width: '100%' } });

@@ -40,14 +40,14 @@ export function FiltersSection({ editor: { form, values } }: { editor: EditorSta
           onValueChange={(breadth) => updateFilters({ breadth })}
         />
         <SwitchRow
-          title="Market mood"
+          title="Sentiment"
           subtitle={SENTIMENT_DESCRIPTIONS[filters.sentiment]}
           value={filters.sentiment !== 'any'}
           onValueChange={(isEnabled) => updateFilters({ sentiment: isEnabled ? 'fear' : 'any' })}
         />
         {filters.sentiment !== 'any' && (
           <SegmentedControl
-            label="Required mood"
+            label="Required sentiment"
             options={SENTIMENT_OPTIONS}
             value={filters.sentiment}
             onChange={(sentiment) => updateFilters({ sentiment })}

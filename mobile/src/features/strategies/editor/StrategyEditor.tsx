@@ -82,7 +82,7 @@ export function StrategyEditor({ initialEdit, saved }: StrategyEditorProps) {
       }
       footer={<EditorActions remote={saved?.remote} isSaving={isSaving} onSave={saveAndStay} />}
     >
-      {saved && <EditorNotices saved={saved} onRetrySave={() => saveAndStay(showSaveToast)} />}
+      <EditorNotices saved={saved} onRetrySave={() => saveAndStay(showSaveToast)} />
       <BasicsSection editor={editor} />
       <EntrySection editor={editor} />
       <FiltersSection editor={editor} />

@@ -212,6 +212,16 @@ describe('validation', () => {
     expect(getStored().exits.maxBars).toBe(48);
   });
 
+  test('a refused save names the section with the error, which may be off screen', async () => {
+    await openStrategy();
+    await pressButton(/^Exit when/);
+    typeText('Stop-loss', '100');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Check the exits first.')).toBeOnTheScreen();
+  });
+
   test('a 30m condition below Platinum is marked until it is changed', async () => {
     const entryGroups = [{ conditions: [buildCondition({ timeframe: '30m' })] }];
     const { getStored } = await openStrategy({ entryGroups, isAllowedOnPlan: false });
@@ -233,7 +243,7 @@ test('market filters are saved', async () => {
   await pressButton(/^Market filters/);
 
   fireEvent(screen.getByLabelText('Breadth agrees'), 'valueChange', true);
-  fireEvent(screen.getByLabelText('Market mood'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Sentiment'), 'valueChange', true);
   selectRadio('Greed');
   await saveStrategy();
 

@@ -28,6 +28,12 @@ export function showSaveToast(strategy: StrategyResponse | null): void {
   else showToast('Saved on this device. It syncs when you are back online.');
 }
 
+function getFirstInvalidSection(form: EditorState['form']): string {
+  const errors = form.state.errorMap.onChange;
+  if (errors?.name) return 'the name';
+  return errors?.entryGroups ? 'the entry conditions' : 'the exits';
+}
+
 /** Saves the form, asking first when the server has a newer version or the strategy is live. */
 export function useEditorSave(editor: EditorState, saved: SavedStrategy | undefined) {
   const { id, form, baseline, isDirty } = editor;
@@ -66,7 +72,7 @@ export function useEditorSave(editor: EditorState, saved: SavedStrategy | undefi
     await form.handleSubmit();
     if (!form.state.isValid) {
       playHaptic('error');
-      showToast('Fix the marked fields first.', 'negative');
+      showToast(`Check ${getFirstInvalidSection(form)} first.`, 'negative');
     } else if (remote && !saved.draft && !isDirty) {
       onSaved(remote);
     } else {
