@@ -23,7 +23,7 @@ const ASSUMPTIONS = [
   },
   {
     title: 'The luck test moves your entries',
-    text: 'It shifts all entry signals by a random time, keeps your exits and simulates again, 999 times. A profit that at most 5% of those tries match beat random timing.',
+    text: 'It shifts all entry signals by a random time, keeps your exits and simulates again, 999 times. Your rules beat random timing if they made a profit and at most 5% of those tries did as well.',
   },
 ];
 

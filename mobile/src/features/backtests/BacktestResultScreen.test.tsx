@@ -186,6 +186,23 @@ describe('a finished run', () => {
 });
 
 describe('a run without trades', () => {
+  async function renderRunWithoutTrades({ conditionCount, groupCount, filterCount }) {
+    const conditions = [40, conditionCount].map((heldCount) => ({
+      condition: buildCondition(),
+      heldCount,
+      definedCount: 100,
+    }));
+    await renderRun({
+      trades: 0,
+      tradesList: [],
+      entryFrequencies: {
+        barCount: 100,
+        groups: [{ conditions, heldCount: groupCount }],
+        filters: [{ kind: 'btcAgree', heldCount: filterCount }],
+      },
+    });
+  }
+
   it.each([
     [0, 0, 9, /^A condition never held/],
     [5, 0, 9, /never on the same candle/],
@@ -194,24 +211,17 @@ describe('a run without trades', () => {
   ])(
     'names the cause of condition, group and filter counts %i, %i and %i',
     async (conditionCount, groupCount, filterCount, explanation) => {
-      const conditions = [40, conditionCount].map((heldCount) => ({
-        condition: buildCondition(),
-        heldCount,
-        definedCount: 100,
-      }));
-      await renderRun({
-        trades: 0,
-        tradesList: [],
-        entryFrequencies: {
-          barCount: 100,
-          groups: [{ conditions, heldCount: groupCount }],
-          filters: [{ kind: 'btcAgree', heldCount: filterCount }],
-        },
-      });
+      await renderRunWithoutTrades({ conditionCount, groupCount, filterCount });
 
       expect(screen.getByText(explanation)).toBeVisible();
     },
   );
+
+  it('marks only the condition that never held, and not its group', async () => {
+    await renderRunWithoutTrades({ conditionCount: 0, groupCount: 0, filterCount: 9 });
+
+    expect(screen.getAllByText('Never')).toHaveLength(1);
+  });
 });
 
 describe('the period', () => {

@@ -53,7 +53,7 @@ export function EquityCurve({ label, points, color, touchedPoint, onTouch }: Equ
     >
       <View style={styles.drawing}>
         <Svg width={width} height={HEIGHT}>
-          <Line x1={0} x2={width} y1={zeroY} y2={zeroY} stroke={colors.divider} />
+          <Line x1={0} x2={width} y1={zeroY} y2={zeroY} stroke={colors.outline} />
           <Path d={`${strategyPath}V${zeroY}Z`} fill={colors[color]} fillOpacity={0.12} />
           <Path
             d={holdPath}

@@ -75,7 +75,7 @@ function GroupRows({ group, barCount }: { group: GroupFrequency; barCount: numbe
           }
         />
       ))}
-      {group.conditions.length > 1 && (
+      {group.conditions.length > 1 && !group.conditions.some(isUnmet) && (
         <FrequencyRow
           label="All of these at once"
           heldCount={group.heldCount}

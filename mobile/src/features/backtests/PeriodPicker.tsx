@@ -3,8 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon, OptionSheet, Text, Touchable } from '@/components';
-import { DISABLED_OPACITY } from '@/components/Touchable';
+import { DISABLED_OPACITY, Icon, OptionSheet, Text, Touchable } from '@/components';
 import { formatCount } from '@/formatting';
 import { useAccount } from '@/session';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';

@@ -20,6 +20,8 @@ export function ResultActions({ run, onRunAgain, isStarting }: ResultActionsProp
   const isOnline = useIsOnline();
   const copyToCoin = useCopyToCoin(run);
   const { data: strategy } = useStrategy(run.strategyId);
+  // Rules that never entered have no result to go live on.
+  const needsEdit = run.trades === 0 && !run.openTrade && !run.isOutdated;
 
   function editRules() {
     const previousRoute = navigation.getState()?.routes.at(-2);
@@ -33,7 +35,12 @@ export function ResultActions({ run, onRunAgain, isStarting }: ResultActionsProp
   }
   return (
     <>
-      <Button grow variant="secondary" label="Edit rules" onPress={editRules} />
+      <Button
+        grow
+        variant={needsEdit ? 'primary' : 'secondary'}
+        label="Edit rules"
+        onPress={editRules}
+      />
       {/* Going live beside an outdated result would start rules that it doesn't describe. */}
       {run.isOutdated ? (
         <Button
@@ -44,7 +51,7 @@ export function ResultActions({ run, onRunAgain, isStarting }: ResultActionsProp
           disabled={!isOnline}
         />
       ) : (
-        strategy && <LiveToggleButton grow strategy={strategy} />
+        strategy && <LiveToggleButton strategy={strategy} isSecondary={needsEdit} />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { Banner, CollapsibleSection, ListCard, ListRow, MetricTile, Row, Text } from '@/components';
 import { getBaseAsset } from '@/features/market/symbols';
-import { describeRules, summarizeExits } from '@/features/rules';
+import { describeRules, summarizeGroups } from '@/features/rules';
 import { formatCount, formatInteger, formatSignedPercent } from '@/formatting';
 import { getChangeColor } from '@/theme';
 
@@ -85,7 +85,7 @@ export function ResultSummary({ run }: { run: BacktestRun }) {
           onPress={() => setAreAssumptionsOpen(true)}
         />
       </ListCard>
-      <CollapsibleSection title="Rules tested" summary={summarizeExits(run.rules.exits)}>
+      <CollapsibleSection title="Rules tested" summary={summarizeGroups(run.rules.entryGroups)}>
         <Text color="textSecondary">{describeRules({ ...run.rules, symbol: run.symbol })}</Text>
       </CollapsibleSection>
       <AssumptionsSheet isOpen={areAssumptionsOpen} onClose={() => setAreAssumptionsOpen(false)} />

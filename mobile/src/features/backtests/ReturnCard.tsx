@@ -31,7 +31,7 @@ export function ReturnCard({ run }: { run: BacktestRun }) {
         <Text variant="dataDisplay" color={getChangeColor(strategyPct)}>
           {formatSignedPercent(strategyPct, 1)}
         </Text>
-        <Row gap="xs">
+        <Row>
           <Svg width={15} height={2}>
             <Line
               x1={0}

@@ -23,7 +23,7 @@ export function RunUnavailable({ query }: { query: UseQueryResult<BacktestRun> }
         title="This backtest is gone"
         message="Its strategy was deleted, or a newer backtest replaced it."
         action={{
-          label: 'Open Strategies',
+          label: 'Open strategies',
           onPress: () => navigation.navigate('Tabs', { screen: 'Strategies' }, { pop: true }),
         }}
       />

@@ -22,7 +22,7 @@ interface TradeProps {
 export function TradeDetails({ run, trade }: TradeProps) {
   return (
     <>
-      <TradeFacts run={run} trade={trade} />
+      <TradeSummary run={run} trade={trade} />
       <TradeCandles key={trade.entryTime} run={run} trade={trade} />
     </>
   );
@@ -40,7 +40,7 @@ function FillTile({ label, price, time }: { label: string; price: string; time?:
   );
 }
 
-function TradeFacts({ run, trade }: TradeProps) {
+function TradeSummary({ run, trade }: TradeProps) {
   return (
     <>
       <Row wrap justify="space-between">

@@ -32,7 +32,6 @@ export function useBacktestRun(runId: string): UseQueryResult<BacktestRun> {
     queryKey: getRunQueryKey(runId),
     queryFn: ({ signal }) =>
       requestData(zBacktestRunResponse, { url: `/backtests/${runId}`, signal }),
-    staleTime: 0,
     refetchInterval: ({ state: { data, error } }) =>
       !error && (isUnfinished(data?.status) || isUnfinished(data?.significanceStatus))
         ? JOB_POLL_INTERVAL_MS

@@ -21,8 +21,8 @@ export function CoinSpecificRules({ run }: { run: BacktestRun }) {
         <ConditionRow key={index} condition={condition} />
       ))}
       <Text color="textSecondary">
-        Compare a price with an indicator such as EMA 200, MACD with zero or its signal line, and
-        use relative volume for volume. Then run the backtest again.
+        Compare a price with an indicator, such as EMA 200. Compare MACD with 0 or its signal line.
+        For volume, use relative volume. Then run the backtest again.
       </Text>
       <Button
         label="Edit rules"

@@ -62,7 +62,7 @@ export function ComparisonList({ run, result }: ComparisonListProps) {
       <ComparisonOverview run={run} result={result} />
       <View>
         <Row justify="space-between" style={styles.sortHeading}>
-          <SectionLabel>Coin by coin</SectionLabel>
+          <SectionLabel>Coins, sorted by</SectionLabel>
           <IconButton
             icon={ArrowUpDown}
             variant="plain"

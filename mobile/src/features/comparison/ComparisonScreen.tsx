@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 
 import { ErrorState, Screen, StackHeader, StatusPill } from '@/components';
-import { JobFailure } from '@/features/jobs/JobFailure';
-import { JobProgress } from '@/features/jobs/JobProgress';
 import { useBacktestRun, type BacktestRun } from '@/features/backtests/queries';
 import { RunHeading } from '@/features/backtests/RunHeading';
 import { getAvailableRun, RunUnavailable } from '@/features/backtests/RunUnavailable';
+import { JobFailure } from '@/features/jobs/JobFailure';
+import { JobProgress } from '@/features/jobs/JobProgress';
 import { ResultSkeleton } from '@/features/jobs/ResultSkeleton';
 import { formatCount } from '@/formatting';
 import type { RootScreenProps } from '@/navigation/routes';

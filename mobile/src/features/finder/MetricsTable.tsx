@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { FinderCandidate, Metrics } from '@/api/generated/types.gen';
-import { Text } from '@/components';
+import { Text, type TextProps } from '@/components';
 import { formatCount, formatInteger, formatPercent, formatSignedPercent } from '@/formatting';
-import { getChangeColor, spacing, type ColorName } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, getChangeColor, spacing, type ColorName } from '@/theme';
 
 interface Column {
   heading: string;
@@ -38,14 +38,26 @@ function describeMetrics(period: string, metrics: Metrics): string {
   return `${period}: ${figures.join(', ')}`;
 }
 
+/** Shrinks large system text to its column, which is too narrow to wrap in. */
+function Cell(props: TextProps) {
+  return (
+    <Text
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      {...props}
+    />
+  );
+}
+
 function MetricsRow({ period, metrics }: { period: string; metrics: Metrics }) {
   return (
     <View accessible role="group" aria-label={describeMetrics(period, metrics)} style={styles.row}>
-      <Text variant="caption" color="textSecondary" style={styles.period}>
+      <Cell variant="caption" color="textSecondary" style={styles.period}>
         {period}
-      </Text>
+      </Cell>
       {COLUMNS.map(({ heading, flex, formatValue, getColor }) => (
-        <Text
+        <Cell
           key={heading}
           variant="dataSmall"
           align="right"
@@ -53,7 +65,7 @@ function MetricsRow({ period, metrics }: { period: string; metrics: Metrics }) {
           style={{ flex }}
         >
           {formatValue(metrics)}
-        </Text>
+        </Cell>
       ))}
     </View>
   );
@@ -65,7 +77,7 @@ export function MetricsTable({ candidate }: { candidate: FinderCandidate }) {
       <View aria-hidden style={styles.row}>
         <View style={styles.period} />
         {COLUMNS.map(({ heading, flex }) => (
-          <Text
+          <Cell
             key={heading}
             variant="dataTiny"
             color="textTertiary"
@@ -73,7 +85,7 @@ export function MetricsTable({ candidate }: { candidate: FinderCandidate }) {
             style={{ flex }}
           >
             {heading}
-          </Text>
+          </Cell>
         ))}
       </View>
       <MetricsRow period="Training" metrics={candidate.train} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { Banner, Text } from '@/components';
-import { formatCount, formatDateTime } from '@/formatting';
+import { formatCount, formatDay } from '@/formatting';
 
 import { useFinderQuota } from './queries';
 
@@ -11,7 +11,7 @@ export function QuotaNotice() {
   const quota = useFinderQuota().data;
   if (!quota || quota.remaining === null) return null;
 
-  const resetText = `Resets on ${formatDateTime(quota.resetsAt)}.`;
+  const resetText = `Resets on ${formatDay(quota.resetsAt)}.`;
   if (quota.remaining === 0) {
     return (
       <Banner

@@ -1,14 +1,13 @@
 import type { FinderJobListItem, FinderJobRequest } from '@/api/generated/types.gen';
 import { getBaseAsset } from '@/features/market/symbols';
-import { DIRECTION_NAMES } from '@/features/rules';
+import { summarizeScope } from '@/features/rules';
 import { formatAsOf, formatPercent } from '@/formatting';
 import type { Tone } from '@/theme';
 
 export type Search = Omit<FinderJobRequest, 'id'>;
 
-/** Returns a summary such as "ETH · Long · 1h". */
 export function summarizeSearch({ symbol, direction, timeframe }: Search): string {
-  return [getBaseAsset(symbol), DIRECTION_NAMES[direction], timeframe].join(' · ');
+  return summarizeScope(getBaseAsset(symbol), direction, [timeframe]);
 }
 
 export function describeOutcome(job: FinderJobListItem): { label: string; tone: Tone } {

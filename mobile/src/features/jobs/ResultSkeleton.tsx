@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Row, Skeleton, SkeletonGroup } from '@/components';
 import { radii } from '@/theme';
 
@@ -5,12 +7,16 @@ export function ResultSkeleton({ label }: { label: string }) {
   return (
     <SkeletonGroup label={label}>
       <Skeleton height={210} radius={radii.lg} />
-      <Row justify="space-between">
+      <Row>
         {[0, 1, 2].map((index) => (
-          <Skeleton key={index} width="31%" height={64} radius={radii.md} />
+          <View key={index} style={styles.tile}>
+            <Skeleton height={64} radius={radii.md} />
+          </View>
         ))}
       </Row>
       <Skeleton height={110} radius={radii.lg} />
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({ tile: { flex: 1 } });

@@ -5,7 +5,7 @@ import { useIsOnline } from '@/api';
 import type { LastBacktest, LiveRecord, StrategyResponse } from '@/api/generated/types.gen';
 import { Button, Card, Divider, Row, SectionLabel, Text } from '@/components';
 import { useBacktestRun, useStartBacktest } from '@/features/backtests/queries';
-import { formatCount, formatInteger, formatPercent, formatSignedPercent } from '@/formatting';
+import { formatInteger, formatPercent, formatSignedPercent } from '@/formatting';
 import { getChangeColor, type ColorName } from '@/theme';
 
 interface Metrics {
@@ -60,7 +60,7 @@ function BacktestComparison({ record, backtest }: { record: LiveRecord; backtest
       <Button
         variant="secondary"
         size="small"
-        label={`Open the backtest of ${formatCount(months, 'month')}`}
+        label={`Open the ${months}-month backtest`}
         onPress={() => navigation.navigate('BacktestResult', { runId })}
       />
     </>

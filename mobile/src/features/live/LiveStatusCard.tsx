@@ -4,7 +4,7 @@ import type { LiveView, StrategyResponse } from '@/api/generated/types.gen';
 import { Banner, ListCard, ListRow } from '@/components';
 import { AlertChannelWarning } from '@/features/alerts/AlertChannelWarning';
 import { formatPair, getBaseAsset } from '@/features/market/symbols';
-import { DIRECTION_NAMES } from '@/features/rules';
+import { summarizeScope } from '@/features/rules';
 import { describePauseReason } from '@/features/strategies/status';
 
 import { describeSchedule } from './liveText';
@@ -36,7 +36,7 @@ export function LiveStatusCard({ strategy, view }: LiveStatusProps) {
       {status === 'live' && <AlertChannelWarning />}
       <ListCard>
         <ListRow
-          title={`${formatPair(symbol)} · ${DIRECTION_NAMES[direction]} · ${timeframe}`}
+          title={summarizeScope(formatPair(symbol), direction, [timeframe])}
           subtitle={view && describeSchedule(view)}
           value="Chart"
           onPress={() => navigation.navigate('CoinDetail', { symbol, timeframe })}

@@ -39,7 +39,7 @@ function LiveStrategy({ strategy }: { strategy: StrategyResponse }) {
         label="Edit rules"
         onPress={() => navigation.navigate('StrategyEditor', { strategyId: strategy.id })}
       />
-      <LiveToggleButton grow strategy={strategy} />
+      <LiveToggleButton strategy={strategy} />
     </>
   );
   return (

@@ -2,9 +2,18 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 
 import type { StrategyResponse } from '@/api/generated/types.gen';
-import { EmptyState, ErrorState, Screen, SkeletonList, StackHeader } from '@/components';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  SkeletonList,
+  StackHeader,
+  StatusPill,
+} from '@/components';
 import { TradeDetails } from '@/features/backtests/TradeDetails';
 import { convertClosedTrade } from '@/features/backtests/trades';
+import { getBaseAsset } from '@/features/market/symbols';
+import { summarizeScope } from '@/features/rules';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { StrategyLoader } from './StrategyLoader';
@@ -15,12 +24,19 @@ export function LiveTradeScreen({ route }: RootScreenProps<'LiveTrade'>) {
   return (
     <StrategyLoader strategyId={strategyId}>
       {(strategy) => (
-        <Screen header={<StackHeader title="Live trade" />}>
+        <Screen header={<LiveTradeHeader strategy={strategy} />}>
           <LiveTrade strategy={strategy} entryTime={entryTime} />
         </Screen>
       )}
     </StrategyLoader>
   );
+}
+
+function LiveTradeHeader({ strategy }: { strategy: StrategyResponse }) {
+  const scope = summarizeScope(getBaseAsset(strategy.symbol), strategy.direction, [
+    strategy.timeframe,
+  ]);
+  return <StackHeader title="Live trade" trailing={<StatusPill label={scope} />} />;
 }
 
 function LiveTrade({ strategy, entryTime }: { strategy: StrategyResponse; entryTime: number }) {

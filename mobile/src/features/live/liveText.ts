@@ -9,18 +9,23 @@ import { EXIT_REASON_NAMES, formatIndicatorValue, INDICATORS } from '@/features/
 import { formatAsOf, formatCount, formatDateTime, formatPercent } from '@/formatting';
 
 export function describeSchedule({ lastCheckedTime, nextCheckTime }: LiveView): string {
-  const lastCheck = lastCheckedTime && `Last checked ${formatAsOf(lastCheckedTime)}`;
+  const lastCheck = lastCheckedTime && `Checked ${formatAsOf(lastCheckedTime)}`;
   if (!nextCheckTime)
     return [lastCheck, 'Sends no alerts until it is live'].filter(Boolean).join(' · ');
   const nextCheck = formatAsOf(nextCheckTime);
   return lastCheck ? `${lastCheck} · next ${nextCheck}` : `First check at ${nextCheck}`;
 }
 
-export function describeConditionValues({
-  condition,
-  value,
-  operandValue,
-}: ConditionCheck): string {
+/** Returns why a cross is not met although the value is beyond its operand, or ''. */
+function explainPastCross({ condition, value, operandValue, holds }: ConditionCheck): string {
+  if (holds || value === null || operandValue === null) return '';
+  if (condition.comparator === 'crossesAbove' && value > operandValue) return ', already above';
+  if (condition.comparator === 'crossesBelow' && value < operandValue) return ', already below';
+  return '';
+}
+
+export function describeConditionValues(check: ConditionCheck): string {
+  const { condition, value, operandValue } = check;
   const { indicator, operand } = condition;
   const readings = [{ indicator, value }];
   if ('indicator' in operand) readings.push({ indicator: operand.indicator, value: operandValue });
@@ -29,7 +34,7 @@ export function describeConditionValues({
     return `No ${INDICATORS[missing.indicator].name} value: too few candles, or no trading`;
   }
   const values = readings.map((reading) => formatIndicatorValue(reading.indicator, reading.value));
-  return `Now ${values.join(' vs ')}`;
+  return `Now ${values.join(' vs ')}${explainPastCross(check)}`;
 }
 
 export function describeFilterValue(

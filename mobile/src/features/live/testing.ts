@@ -36,7 +36,7 @@ export function buildPosition(overrides: Partial<LivePosition> = {}): LivePositi
 }
 
 export function mockLiveView(overrides: Partial<LiveView> = {}): void {
-  const check = { condition: buildCondition(), value: 44.2, operandValue: 30, holds: false };
+  const check = { condition: buildCondition(), value: 24.2, operandValue: 30, holds: false };
   const view: LiveView = {
     strategyId: STRATEGY_ID,
     state: 'active',

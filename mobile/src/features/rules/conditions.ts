@@ -7,6 +7,7 @@ import type {
   Timeframe,
 } from '@/api/generated/types.gen';
 import { TIMEFRAMES } from '@/features/market/timeframes';
+import { formatCount } from '@/formatting';
 
 import { INDICATORS } from './indicators';
 
@@ -74,6 +75,10 @@ export function buildGroupsClause(groups: ConditionGroup[]): string {
 
 export function describeGroups(groups: ConditionGroup[]): string {
   return capitalizeText(buildGroupsClause(groups));
+}
+
+export function summarizeGroups(groups: ConditionGroup[]): string {
+  return formatCount(groups.flatMap((group) => group.conditions).length, 'condition');
 }
 
 /** Returns the timeframes that `groups` use, shortest first. */

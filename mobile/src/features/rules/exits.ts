@@ -16,7 +16,7 @@ export const EXIT_REASON_NAMES: Record<ExitReason, string> = {
   time: 'Time limit',
 };
 
-function keepText(parts: (string | number | null | undefined)[]): string[] {
+function filterNonEmptyStrings(parts: (string | number | null | undefined)[]): string[] {
   return parts.filter((part): part is string => typeof part === 'string' && part !== '');
 }
 
@@ -26,7 +26,7 @@ export function formatBarDuration(barCount: number, timeframe: Timeframe): strin
   const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
   const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  return keepText([
+  return filterNonEmptyStrings([
     days && formatCount(days, 'day'),
     hours && formatCount(hours, 'hour'),
     minutes && formatCount(minutes, 'minute'),
@@ -36,7 +36,7 @@ export function formatBarDuration(barCount: number, timeframe: Timeframe): strin
 /** Returns a summary such as "TP 4% · SL 2% · 48 bars". */
 export function summarizeExits(exits: Exits): string {
   const { takeProfitPct, stopLossPct, trailingPct, maxBars, conditions } = exits;
-  const parts = keepText([
+  const parts = filterNonEmptyStrings([
     takeProfitPct && `TP ${takeProfitPct}%`,
     stopLossPct && `SL ${stopLossPct}%`,
     trailingPct && `Trail ${trailingPct}%`,
@@ -49,7 +49,7 @@ export function summarizeExits(exits: Exits): string {
 /** Returns one clause per exit, each able to follow "exit". */
 export function listExitClauses(exits: Exits, timeframe: Timeframe): string[] {
   const { takeProfitPct, stopLossPct, trailingPct, maxBars, conditions } = exits;
-  return keepText([
+  return filterNonEmptyStrings([
     takeProfitPct && `at a gain of ${takeProfitPct}%`,
     stopLossPct && `at a loss of ${stopLossPct}%`,
     trailingPct && `${trailingPct}% back from the best price`,

@@ -1,4 +1,4 @@
-import type { Direction } from '@/api/generated/types.gen';
+import type { Direction, Timeframe } from '@/api/generated/types.gen';
 import { zDirection } from '@/api/generated/zod.gen';
 import { getBaseAsset } from '@/features/market/symbols';
 
@@ -6,11 +6,20 @@ import { buildGroupsClause, getRulesTimeframe, type Rules } from './conditions';
 import { listExitClauses } from './exits';
 import { buildFilterClause, listActiveFilters } from './filters';
 
-export const DIRECTION_NAMES: Record<Direction, string> = { long: 'Long', short: 'Short' };
+const DIRECTION_NAMES: Record<Direction, string> = { long: 'Long', short: 'Short' };
 export const DIRECTION_OPTIONS = zDirection.options.map((value) => ({
   value,
   label: DIRECTION_NAMES[value],
 }));
+
+/** Returns a summary such as "ETH · Long · 1h + 4h". */
+export function summarizeScope(
+  subject: string,
+  direction: Direction,
+  timeframes: Timeframe[],
+): string {
+  return [subject, DIRECTION_NAMES[direction], timeframes.join(' + ')].join(' · ');
+}
 
 function joinClauses(clauses: string[], conjunction: 'and' | 'or'): string {
   if (clauses.length < 2) return clauses.join('');

@@ -6,10 +6,10 @@ import { useLiveToggle } from './useLiveToggle';
 
 interface LiveToggleButtonProps {
   strategy: StrategyResponse;
-  grow?: boolean;
+  isSecondary?: boolean;
 }
 
-export function LiveToggleButton({ strategy, grow }: LiveToggleButtonProps) {
+export function LiveToggleButton({ strategy, isSecondary }: LiveToggleButtonProps) {
   const isOnline = useIsOnline();
   const { goLive, pause, isPending, dialog } = useLiveToggle();
   const isLive = strategy.status === 'live';
@@ -17,8 +17,8 @@ export function LiveToggleButton({ strategy, grow }: LiveToggleButtonProps) {
     <>
       <Button
         label={isLive ? 'Pause' : 'Go live'}
-        variant={isLive ? 'secondary' : 'primary'}
-        grow={grow}
+        variant={isLive || isSecondary ? 'secondary' : 'primary'}
+        grow
         disabled={!isOnline}
         isLoading={isPending}
         onPress={() => (isLive ? pause(strategy) : goLive(strategy))}

@@ -11,6 +11,9 @@ import { zListStrategiesResponse } from '@/api/generated/zod.gen';
 
 export const STRATEGIES_QUERY_KEY = ['strategies'] as const;
 
+// The live state is polled, because a stalled feed sends no event.
+export const LIVE_POLL_INTERVAL_MS = 60_000;
+
 export const strategiesQuery = queryOptions({
   queryKey: STRATEGIES_QUERY_KEY,
   queryFn: ({ signal }) => requestData(zListStrategiesResponse, { url: '/strategies', signal }),

@@ -1,5 +1,5 @@
 import { Text } from '@/components';
-import { formatCount } from '@/formatting';
+import { summarizeGroups } from '@/features/rules';
 
 import { ConditionGroupsField } from './ConditionGroupsField';
 import { DEFAULT_CONDITION } from './conditionValues';
@@ -7,18 +7,17 @@ import { FormSection } from './FormSection';
 import { getVisibleError, type EditorState } from './useStrategyForm';
 
 export function EntrySection({ editor: { form, values } }: { editor: EditorState }) {
-  const conditionCount = values.entryGroups.flatMap((group) => group.conditions).length;
   return (
     <form.Field name="entryGroups">
       {(field) => (
         <FormSection
           title="Enter when"
-          summary={formatCount(conditionCount, 'condition')}
+          summary={summarizeGroups(values.entryGroups)}
           isInitiallyOpen
           hasError={!!getVisibleError(field)}
         >
-          {conditionCount === 0 && (
-            <Text color="textSecondary">
+          {values.entryGroups.length === 0 && (
+            <Text variant="caption" color="textSecondary">
               A condition compares an indicator with a number or another indicator. The strategy
               enters when all of its conditions hold at a candle’s close.
             </Text>

@@ -5,7 +5,7 @@ import type { LastBacktest, LiveSummary } from '@/api/generated/types.gen';
 import { Card, IconButton, Row, Sparkline, Text } from '@/components';
 import { useMarketTime } from '@/features/market/marketTime';
 import { getBaseAsset } from '@/features/market/symbols';
-import { DIRECTION_NAMES, listRulesTimeframes } from '@/features/rules';
+import { listRulesTimeframes, summarizeScope } from '@/features/rules';
 import { formatSignedPercent } from '@/formatting';
 import { getChangeColor, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -29,11 +29,7 @@ export function StrategyCard({ strategy, liveSummary, onPress, onMenuPress }: St
   const marketTime = useMarketTime();
   const { content, remote } = strategy;
   const problem = describeProblem(strategy);
-  const details = [
-    getBaseAsset(content.symbol),
-    DIRECTION_NAMES[content.direction],
-    listRulesTimeframes(content).join(' + '),
-  ];
+  const base = getBaseAsset(content.symbol);
   return (
     <View>
       <Card onPress={onPress}>
@@ -47,7 +43,7 @@ export function StrategyCard({ strategy, liveSummary, onPress, onMenuPress }: St
             </View>
           </Row>
           <Text variant="dataSmall" color="textTertiary">
-            {details.join(' · ')}
+            {summarizeScope(base, content.direction, listRulesTimeframes(content))}
           </Text>
         </View>
         <Row justify="space-between">

@@ -4,10 +4,7 @@ import { requestData, useServerEvent } from '@/api';
 import type { LiveSummary } from '@/api/generated/types.gen';
 import { zLiveSummary } from '@/api/generated/zod.gen';
 
-import { STRATEGIES_QUERY_KEY } from '../queries';
-
-// A stalled feed sends no event.
-const REFETCH_INTERVAL_MS = 60_000;
+import { LIVE_POLL_INTERVAL_MS, STRATEGIES_QUERY_KEY } from '../queries';
 
 /** Its key extends the list's, so that it is refetched whenever the strategies are. */
 export function useLiveSummaries(liveSymbols: string[]): UseQueryResult<LiveSummary[]> {
@@ -15,7 +12,7 @@ export function useLiveSummaries(liveSymbols: string[]): UseQueryResult<LiveSumm
     queryKey: [...STRATEGIES_QUERY_KEY, 'liveSummaries'],
     queryFn: ({ signal }) => requestData(zLiveSummary.array(), { url: '/live-summaries', signal }),
     enabled: liveSymbols.length > 0,
-    refetchInterval: REFETCH_INTERVAL_MS,
+    refetchInterval: LIVE_POLL_INTERVAL_MS,
   });
   useServerEvent('liveEvaluated', ({ symbol }) => liveSymbols.includes(symbol) && query.refetch());
   return query;
