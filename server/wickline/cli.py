@@ -4,9 +4,8 @@ Each command imports what it runs, so that a process loads only its own librarie
 """
 
 import json
-import sys
 from pathlib import Path
-from typing import TYPE_CHECKING, Annotated
+from typing import Annotated
 
 import typer
 
@@ -15,13 +14,8 @@ from wickline.core.queue import Queue
 from wickline.core.settings import get_settings
 from wickline.plans.limits import Plan
 
-if TYPE_CHECKING:
-    from fastapi import FastAPI
-
 MAX_SOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
-# TA-Lib and Numba import these if they are installed, which adds 43 MB to a process.
-UNUSED_OPTIONAL_PACKAGES = ("pandas", "scipy")
 
 # Threads share one candle cache, and the compiled simulation releases the GIL.
 WORKER_THREAD_COUNTS = {
@@ -35,20 +29,6 @@ WORKER_THREAD_COUNTS = {
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
-def block_unused_imports() -> None:
-    """Make importing `UNUSED_OPTIONAL_PACKAGES` fail, as it does in a production install."""
-    for name in UNUSED_OPTIONAL_PACKAGES:
-        sys.modules.setdefault(name, None)  # type: ignore[arg-type]
-
-
-def create_api_app() -> "FastAPI":
-    """The factory that each uvicorn process calls."""
-    block_unused_imports()
-    from wickline.api import create_server_app
-
-    return create_server_app()
-
-
 @app.command("api")
 def run_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> None:
     """Serve the HTTP API and the WebSocket."""
@@ -59,7 +39,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> No
     configure_logging()
     exit_on_feed_mismatch()
     uvicorn.run(
-        "wickline.cli:create_api_app",
+        "wickline.api:create_server_app",
         factory=True,
         host=host,
         port=port,
@@ -73,7 +53,6 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> No
 @app.command("ingest")
 def run_ingest() -> None:
     """Store the exchange's candles and prices, and the data derived from them."""
-    block_unused_imports()
     from wickline.ingest.command import run_ingest_process
 
     run_ingest_process()
@@ -82,7 +61,6 @@ def run_ingest() -> None:
 @app.command("worker")
 def run_worker(queue: Queue, threads: Annotated[int | None, typer.Option(min=1)] = None) -> None:
     """Run the tasks of one queue."""
-    block_unused_imports()
     from wickline.worker import celery_app, warm_up_worker
 
     configure_logging()
@@ -105,7 +83,6 @@ def run_worker(queue: Queue, threads: Annotated[int | None, typer.Option(min=1)]
 @app.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue the periodic tasks."""
-    block_unused_imports()
     from wickline.worker import celery_app
 
     get_settings()

@@ -1,6 +1,7 @@
 """Loads a coin's whole 30m series as arrays, through a per-process cache."""
 
 import threading
+from copy import deepcopy
 from typing import NamedTuple
 from uuid import UUID
 
@@ -11,11 +12,12 @@ from sqlalchemy.orm import Session
 
 from wickline.core.database import create_session
 from wickline.engine.candles import Candles, concatenate_candles
+from wickline.engine.packing import PackedCandles, pack_candles, unpack_candles
 from wickline.engine.timeframes import BASE_TIMEFRAME
 from wickline.market.coins import get_coin
 from wickline.market.models import Coin
 
-# Enough for every ingested coin. A series of 30 months takes 2.1 MB.
+# Enough for every ingested coin. A series of 30 months takes about 1.2 MB.
 MAX_CACHED_SERIES = 128
 
 # Each column arrives as one string of big-endian values, so no Python object is built per candle.
@@ -38,7 +40,7 @@ SELECT_PACKED_COLUMNS = text(
 class CachedSeries(NamedTuple):
     """Kept in two parts, because reallocating every series at each close fragments the heap."""
 
-    initial: Candles
+    initial: PackedCandles
     appended: Candles
 
 
@@ -53,17 +55,19 @@ def load_series(session: Session, symbol: str) -> Candles:
     with _cache_lock:
         cached = _cached_series.get(coin.series_id)
 
-    if cached and cached.initial:
-        initial, appended = cached
+    if cached and cached.initial.open_indexes.size:
+        packed, appended = cached
+        initial = unpack_candles(packed)
         cached_end_time = (appended or initial).last_close_time
         if cached_end_time < end_time:
             new_candles = read_candles(session, symbol, cached_end_time, end_time)
             appended = concatenate_candles(appended, new_candles)
     else:
         initial = read_candles(session, symbol, coin.series_start_time, end_time)
-        appended = initial[:0]
+        # A slice of `initial` would keep its arrays in memory.
+        packed, appended = pack_candles(initial), deepcopy(initial[:0])
     with _cache_lock:
-        _cached_series[coin.series_id] = CachedSeries(initial, appended)
+        _cached_series[coin.series_id] = CachedSeries(packed, appended)
 
     candles = concatenate_candles(initial, appended) if appended else initial
     # Another thread may have cached candles that are newer than this session's view of the coin.
