@@ -33,3 +33,16 @@ def test_a_partly_configured_service_stops_start_up_with_the_missing_name(monkey
 
     with pytest.raises(SystemExit, match="STORE_API_KEY is missing"):
         load_settings(Settings)
+
+
+def test_an_unknown_log_level_stops_start_up_with_its_name(monkeypatch):
+    monkeypatch.setenv("LOG_LEVEL", "verbose")
+
+    with pytest.raises(SystemExit, match="LOG_LEVEL"):
+        load_settings(Settings)
+
+
+def test_the_log_level_may_be_in_lower_case(monkeypatch):
+    monkeypatch.setenv("LOG_LEVEL", "debug")
+
+    assert load_settings(Settings).log_level == "DEBUG"

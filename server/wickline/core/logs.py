@@ -27,7 +27,7 @@ def configure_logging() -> None:
             timestamp=True,
         )
     )
-    logging.basicConfig(level=get_settings().log_level.upper(), handlers=[handler], force=True)
+    logging.basicConfig(level=get_settings().log_level, handlers=[handler], force=True)
     logging.captureWarnings(capture=True)
     for name in VERBOSE_LOGGERS:
         logging.getLogger(name).setLevel(logging.WARNING)

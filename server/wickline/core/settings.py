@@ -1,7 +1,7 @@
 """Operator configuration, read from environment variables of the same name in upper case."""
 
 from functools import cache
-from typing import Annotated, Self, TypeVar
+from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import BeforeValidator, Field, SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -26,6 +26,9 @@ def split_comma_separated(value: str | list[str]) -> list[str]:
 
 
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
+LogLevel = Annotated[
+    Literal["DEBUG", "INFO", "WARNING", "ERROR", "CRITICAL"], BeforeValidator(str.upper)
+]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -37,7 +40,7 @@ class Settings(EnvironmentSettings):
     database_pool_size: int = Field(default=8, ge=1)
     redis_url: SecretStr
     redis_namespace: str = "wickline"
-    log_level: str = "INFO"
+    log_level: LogLevel = "INFO"
 
     jwt_secret: SecretStr
     cors_origins: CommaSeparated = Field(default_factory=list)
