@@ -5,9 +5,15 @@ import { View } from 'react-native';
 import type { Alert } from '@/api/generated/types.gen';
 import { IconBadge, Row, Tag, Text, Touchable } from '@/components';
 import { formatPrice, formatSignedPercent, formatTime } from '@/formatting';
-import { createThemedStyles, getChangeColor, spacing } from '@/theme';
+import { createThemedStyles, getChangeColor, radii, spacing } from '@/theme';
 
-import { describeAlert, describeDeliveries, describeLevels, getDeliveryColor } from './alertText';
+import {
+  describeAlert,
+  describeDeliveries,
+  describeLevels,
+  getDeliveryColor,
+  hasDeliveryProblem,
+} from './alertText';
 
 interface AlertRowProps {
   alert: Alert;
@@ -25,16 +31,20 @@ export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
         color={isNew ? 'selection' : 'textSecondary'}
       />
       <View style={styles.lines}>
-        <Row justify="space-between" align="flex-start">
+        <Row align="flex-start">
           <Text variant="bodyStrong">{describeAlert(alert)}</Text>
           <Text variant="data" style={styles.figure}>
             {formatPrice(alert.price)}
           </Text>
         </Row>
-        <Row justify="space-between">
+        <Row>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {formatTime(alert.sentAt)} · {alert.strategyName}
           </Text>
+          {alert.strategyId === null && <Tag label="Deleted" aria-label="Strategy deleted" />}
+          {alert.isLate && (
+            <Tag label="Late" tone="warning" aria-label="Sent late, after a pause in prices" />
+          )}
           {alert.roundTripPct !== null && (
             <Text
               variant="dataSmall"
@@ -50,17 +60,13 @@ export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
             {levels}
           </Text>
         )}
-        <Row wrap gap="xs">
-          <Text variant="caption" color={getDeliveryColor(alert.deliveries)} style={styles.status}>
+        {hasDeliveryProblem(alert.deliveries) && (
+          <Text variant="caption" color={getDeliveryColor(alert.deliveries)}>
             {describeDeliveries(alert.deliveries)}
           </Text>
-          {isNew && <Tag label="New" tone="selection" />}
-          {alert.isLate && (
-            <Tag label="Late" tone="warning" aria-label="Sent late, after a pause in prices" />
-          )}
-          {alert.strategyId === null && <Tag label="Strategy deleted" />}
-        </Row>
+        )}
       </View>
+      {isNew && <View accessible role="img" aria-label="New" style={styles.unreadDot} />}
     </Touchable>
   );
 }
@@ -68,13 +74,24 @@ export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
 const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  // Overlaps the top right of the icon, and is last in the row so that it is read out last.
+  unreadDot: {
+    position: 'absolute',
+    top: spacing.md - 1,
+    left: 25,
+    width: 12,
+    height: 12,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.selection,
+  },
   lines: { flex: 1, gap: 2 },
-  figure: { flexShrink: 0 },
-  status: { flexGrow: 1 },
+  figure: { flexShrink: 0, marginLeft: 'auto' },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api';
@@ -28,14 +28,10 @@ import { useNewAlertIds } from './useNewAlertIds';
 
 type HistoryProps = { history: ReturnType<typeof useAlertHistory> };
 
-const NO_ALERTS: Alert[] = [];
-const ROW_HEIGHT = 80;
-
 export function AlertsScreen() {
   const navigation = useNavigation();
   const history = useAlertHistory();
-  const alerts = history.data ?? NO_ALERTS;
-  const items = useMemo(() => groupAlertsByDay(alerts), [alerts]);
+  const alerts = history.data ?? [];
   const newIds = useNewAlertIds(alerts);
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
@@ -67,7 +63,7 @@ export function AlertsScreen() {
     <Screen header={<Header title="Alerts" />} scroll={false}>
       <FlatList
         ref={listRef}
-        data={items}
+        data={groupAlertsByDay(alerts)}
         renderItem={renderItem}
         onEndReached={loadOlderAlerts}
         refreshControl={refreshControl}
@@ -116,13 +112,21 @@ function EmptyHistory({ history }: HistoryProps) {
       />
     );
   }
-  if (history.error) return <ErrorState error={history.error} onRetry={history.refetch} />;
-  return <SkeletonList rowCount={6} rowHeight={ROW_HEIGHT} label="Loading alerts" />;
+  if (history.error) {
+    return (
+      <ErrorState
+        title="Couldn't load your alerts"
+        error={history.error}
+        onRetry={history.refetch}
+      />
+    );
+  }
+  return <SkeletonList rowCount={8} label="Loading alerts" />;
 }
 
 function HistoryFooter({ history }: HistoryProps) {
   if (history.isFetchingNextPage) {
-    return <SkeletonList rowCount={1} rowHeight={ROW_HEIGHT} label="Loading older alerts" />;
+    return <SkeletonList rowCount={1} label="Loading older alerts" />;
   }
   if (!history.isFetchNextPageError) return null;
   return (

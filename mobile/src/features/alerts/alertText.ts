@@ -23,8 +23,8 @@ export function describeAlert({ base, direction, kind, exitReason }: Alert): str
 /** Returns an empty string for an alert without levels. */
 export function describeLevels({ stopPrice, targetPrice }: Alert): string {
   const levels = [
-    stopPrice && `Stop about ${formatPrice(stopPrice)}`,
-    targetPrice && `Target about ${formatPrice(targetPrice)}`,
+    stopPrice && `Stop ≈ ${formatPrice(stopPrice)}`,
+    targetPrice && `Target ≈ ${formatPrice(targetPrice)}`,
   ];
   return levels.filter(Boolean).join(' · ');
 }
@@ -34,6 +34,14 @@ export function describeDeliveries(deliveries: readonly AlertDelivery[]): string
   return deliveries
     .map(({ channel, status }) => `${CHANNEL_NAMES[channel]} ${STATUS_NAMES[status]}`)
     .join(' · ');
+}
+
+/** False while every channel is on its first attempt or has succeeded. */
+export function hasDeliveryProblem(deliveries: readonly AlertDelivery[]): boolean {
+  return (
+    deliveries.length === 0 ||
+    deliveries.some(({ status }) => status !== 'pending' && status !== 'sent')
+  );
 }
 
 export function getDeliveryColor(deliveries: readonly AlertDelivery[]): ColorName {
