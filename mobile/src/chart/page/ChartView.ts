@@ -23,6 +23,8 @@ interface ChartViewOptions {
 
 const INITIAL_CANDLE_COUNT = 60;
 const PREFETCH_CANDLE_COUNT = 40;
+// The margin after `initialRange`, as a fraction of it, that the price lines' labels may cover.
+const LABEL_MARGIN_FRACTION = 0.25;
 
 /** The chart for one configuration. A new configuration gets a new view. */
 export class ChartView {
@@ -37,7 +39,7 @@ export class ChartView {
     private readonly options: ChartViewOptions,
   ) {
     this.chart = createChartEx<Time, LocalTimeScale>(container, new LocalTimeScale(), {
-      ...buildChartOptions(configuration.colors),
+      ...buildChartOptions(configuration),
       addDefaultPane: false,
     });
     this.setters = this.addSeries();
@@ -91,14 +93,17 @@ export class ChartView {
     if (this.options.visibleRange) {
       timeScale.setVisibleLogicalRange(this.options.visibleRange);
     } else if (initialRange) {
-      timeScale.setVisibleRange({
-        from: convertToChartTime(initialRange.from),
-        to: convertToChartTime(initialRange.to),
-      });
+      const from = this.findNearestIndex(initialRange.from);
+      const to = this.findNearestIndex(initialRange.to);
+      timeScale.setVisibleLogicalRange({ from, to: to + (to - from) * LABEL_MARGIN_FRACTION });
     } else {
       const lastIndex = this.candles.length - 1;
       timeScale.setVisibleLogicalRange({ from: lastIndex - INITIAL_CANDLE_COUNT, to: lastIndex });
     }
+  }
+
+  private findNearestIndex(time: number): number {
+    return this.chart.timeScale().timeToIndex(convertToChartTime(time), true) ?? 0;
   }
 
   private updateLegend(event?: MouseEventParams): void {

@@ -1,15 +1,18 @@
 import { CrosshairMode, type ChartOptions, type DeepPartial, type Time } from 'lightweight-charts';
 
 import { formatFullDateTime } from '@/formatting';
-import type { ThemeColors } from '@/theme';
 
 import { TIME_AXIS_HEIGHT } from '../layout';
+import type { ChartConfiguration } from '../protocol';
 import { convertFromChartTime } from './localTimeScale';
 
 export const FONT_FAMILY = "'JetBrains Mono', monospace";
 export const FONT_SIZE = 11;
 
-export function buildChartOptions(colors: ThemeColors): DeepPartial<ChartOptions> {
+export function buildChartOptions({
+  colors,
+  priceLines,
+}: ChartConfiguration): DeepPartial<ChartOptions> {
   const crosshairLine = { color: colors.textTertiary, labelBackgroundColor: colors.textPrimary };
   return {
     autoSize: true,
@@ -31,7 +34,8 @@ export function buildChartOptions(colors: ThemeColors): DeepPartial<ChartOptions
       minBarSpacing: 0.1,
       allowBoldLabels: false,
       fixLeftEdge: true,
-      fixRightEdge: true,
+      // The label of a price line would otherwise cover the newest candles.
+      fixRightEdge: priceLines.length === 0,
       lockVisibleTimeRangeOnResize: true,
     },
     localization: { timeFormatter: (time: Time) => formatFullDateTime(convertFromChartTime(time)) },

@@ -24,3 +24,9 @@ test('shows the significant digits of a tiny price', () => {
 test('shows a dash, not zero, for an undefined indicator', () => {
   expect(listStudyEntries(CANDLE, STUDIES.ema200)[0].text).toBe('EMA200 –');
 });
+
+test('shows both edges of a band in one entry, so that they wrap together', () => {
+  const entries = listStudyEntries({ ...CANDLE, bbLower: 3180, bbUpper: 3320 }, STUDIES.bollinger);
+
+  expect(entries.map(({ text }) => text)).toEqual(['BB 3,180.00 to 3,320.00']);
+});

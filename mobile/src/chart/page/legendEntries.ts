@@ -2,7 +2,7 @@ import { formatFullDateTime, formatPrice } from '@/formatting';
 import type { ColorName } from '@/theme';
 
 import type { ChartCandle } from '../protocol';
-import { getCandleColor, getPlotValue, type Study } from './studies';
+import { getCandleColor, getPlotValue, type Plot, type Study } from './studies';
 
 export interface LegendEntry {
   text: string;
@@ -28,11 +28,14 @@ export function listCandleEntries(candle: ChartCandle): LegendEntry[] {
 }
 
 export function listStudyEntries(candle: ChartCandle, study: Study): LegendEntry[] {
-  return study.plots
-    .filter((plot) => plot.legendLabel)
-    .map((plot) => ({
-      text: `${plot.legendLabel} ${study.formatValue(getPlotValue(candle, plot.field))}`,
-      // The outline color suits a line, but has too little contrast for text.
-      color: plot.color === 'outline' ? 'textTertiary' : plot.color,
-    }));
+  const { band, plots } = study;
+  const formatField = (field: Plot['field']) => study.formatValue(getPlotValue(candle, field));
+  if (band) {
+    const text = `${band.legendLabel} ${formatField(band.lower)} to ${formatField(band.upper)}`;
+    return [{ text, color: 'textTertiary' }];
+  }
+  return plots.map(({ legendLabel, field, color }) => ({
+    text: `${legendLabel} ${formatField(field)}`,
+    color,
+  }));
 }

@@ -7,7 +7,7 @@ export interface Plot {
   field: ChartIndicator | 'volume';
   shape: 'line' | 'dashedLine' | 'histogram';
   color: ColorName;
-  /** The text before the plot's value in the legend. Without it, the legend omits the plot. */
+  /** The text before the plot's value in the legend. The plots of a band share the band's. */
   legendLabel?: string;
 }
 
@@ -20,7 +20,7 @@ export interface Study {
   /** Values that the scale always includes. By default, the guides. */
   visibleLevels?: readonly number[];
   /** Two fields with a shaded area between them. */
-  band?: { upper: ChartIndicator; lower: ChartIndicator };
+  band?: { upper: ChartIndicator; lower: ChartIndicator; legendLabel: string };
 }
 
 function createPriceStudy(...plots: Plot[]): Study {
@@ -54,11 +54,11 @@ export const STUDIES: Record<ChartOverlay | ChartPane, Study> = {
   }),
   bollinger: {
     ...createPriceStudy(
-      { field: 'bbLower', shape: 'line', color: 'outline', legendLabel: 'BB' },
+      { field: 'bbLower', shape: 'line', color: 'outline' },
       { field: 'bbMid', shape: 'dashedLine', color: 'outline' },
-      { field: 'bbUpper', shape: 'line', color: 'outline', legendLabel: 'to' },
+      { field: 'bbUpper', shape: 'line', color: 'outline' },
     ),
-    band: { upper: 'bbUpper', lower: 'bbLower' },
+    band: { upper: 'bbUpper', lower: 'bbLower', legendLabel: 'BB' },
   },
   volume: {
     plots: [{ field: 'volume', shape: 'histogram', color: 'textSecondary', legendLabel: 'Volume' }],
