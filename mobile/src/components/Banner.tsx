@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { radii, spacing, toneColors, useTheme, type Tone } from '@/theme';
@@ -29,16 +29,25 @@ const DEFAULT_ICONS: Record<Tone, IconComponent> = {
   negative: CircleAlert,
 };
 
+// With less width for the message at the default text size, the action moves below it.
+const MIN_MESSAGE_WIDTH = 140;
+
 export function Banner({ message, tone = 'neutral', icon, action }: BannerProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = toneColors[tone];
   return (
     <Row
+      wrap
       gap="md"
+      justify="flex-end"
       role={tone === 'negative' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Row align="flex-start" style={styles.content}>
+      <Row
+        align="flex-start"
+        style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
         <View style={styles.icon}>
           <Icon icon={icon ?? DEFAULT_ICONS[tone]} size={16} color={foreground} />
         </View>
@@ -61,7 +70,7 @@ export function OfflineBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, borderRadius: radii.md },
-  content: { flex: 1, paddingVertical: 10 },
+  banner: { rowGap: 0, paddingHorizontal: spacing.md, borderRadius: radii.md },
+  content: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   icon: { paddingTop: 1 },
 });

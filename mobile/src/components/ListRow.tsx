@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
 import { Icon, type IconComponent } from './Icon';
+import { Row } from './Row';
 import { Text } from './Text';
 import { DISABLED_OPACITY, Touchable } from './Touchable';
 
@@ -20,6 +21,9 @@ export interface ListRowProps {
   disabled?: boolean;
 }
 
+// With less width for the title at the default text size, the value and control move below it.
+const MIN_TITLE_WIDTH = 90;
+
 export function ListRow({
   title,
   subtitle,
@@ -31,10 +35,11 @@ export function ListRow({
   disabled = false,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon && <Icon icon={icon} />}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <Text variant="bodyLarge">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="textTertiary">
@@ -42,8 +47,10 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {typeof value === 'string' ? <Text color="textTertiary">{value}</Text> : value}
-      {isLoading ? <ActivityIndicator aria-hidden color={colors.textSecondary} /> : trailing}
+      <Row gap="md" style={styles.end}>
+        {typeof value === 'string' ? <Text color="textTertiary">{value}</Text> : value}
+        {isLoading ? <ActivityIndicator aria-hidden color={colors.textSecondary} /> : trailing}
+      </Row>
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -62,11 +69,15 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     minHeight: 52,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  end: { flexShrink: 1 },
   disabled: { opacity: DISABLED_OPACITY },
 });

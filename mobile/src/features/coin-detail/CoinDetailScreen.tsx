@@ -60,7 +60,7 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
   const footer = coin.active && <StrategyButtons symbol={symbol} timeframe={timeframe} />;
   return (
     <Screen header={header} footer={footer} onRefresh={refetchAll}>
-      <Row gap="xs">
+      <Row wrap gap="xs" justify="space-between">
         <CoinPrice coin={coin} />
         <TimeframeSwitch
           compact

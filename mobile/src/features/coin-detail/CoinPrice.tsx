@@ -11,13 +11,8 @@ export function CoinPrice({ coin }: { coin: CoinSummary }) {
   const { lastPrice, change24hPct } = useLivePrice(coin);
   const isNarrow = useIsNarrowWindow();
   return (
-    <View accessible style={styles.column}>
-      <Text
-        variant="dataDisplay"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={isNarrow && styles.narrowPrice}
-      >
+    <View accessible>
+      <Text variant="dataDisplay" style={isNarrow && styles.narrowPrice}>
         {formatPrice(lastPrice)}
       </Text>
       <Text variant="dataSmall" color={getChangeColor(change24hPct)}>
@@ -28,7 +23,6 @@ export function CoinPrice({ coin }: { coin: CoinSummary }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
   // Ten characters fit beside the timeframe switch at 320 pt.
   narrowPrice: { fontSize: 20, lineHeight: 28 },
 });

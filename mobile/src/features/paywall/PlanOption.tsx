@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
-import { Icon, playHaptic, Text, Touchable } from '@/components';
+import { Icon, playHaptic, Row, Text, Touchable } from '@/components';
 import type { StorePlan } from '@/services/billing';
 import { PLAN_NAMES } from '@/session';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -36,10 +36,12 @@ export function PlanOption({ plan, isSelected, disabled, onSelect }: PlanOptionP
       <Text variant="subheading" style={styles.name}>
         {name}
       </Text>
-      <Text variant="dataStrong">{plan.price}</Text>
-      <Text variant="caption" color="textSecondary">
-        a {plan.period}
-      </Text>
+      <Row align="baseline">
+        <Text variant="dataStrong">{plan.price}</Text>
+        <Text variant="caption" color="textSecondary">
+          a {plan.period}
+        </Text>
+      </Row>
     </Touchable>
   );
 }
