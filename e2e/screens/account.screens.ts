@@ -85,6 +85,18 @@ test('paywall', async ({ page, user }) => {
   await captureScreen(page, 'paywall-store-down');
 });
 
+test('settings and paywall offline', async ({ page, context, user }) => {
+  await signIn(page, user, '/settings');
+  await pressButton(page, 'Upgrade');
+  await expect(page.getByRole('radio', { name: /^Pro/ })).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText('Connect to change your plan.')).toBeVisible();
+  await captureScreen(page, 'paywall-offline');
+
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'settings-offline');
+});
+
 test.describe('on Platinum', () => {
   test.use({ plan: 'platinum' });
 
