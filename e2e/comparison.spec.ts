@@ -1,11 +1,10 @@
 import { createBacktest } from './support/backtests';
 import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { JOB_TIMEOUT_MS } from './support/jobs';
 import { selectScan } from './support/screener';
 import { buildCondition, listStrategies } from './support/strategies';
 import { signIn } from './support/users';
-
-const COMPARISON_TIMEOUT = { timeout: 60_000 };
 
 test('a Screener preset becomes a strategy, a backtest and a comparison', async ({
   page,
@@ -21,7 +20,7 @@ test('a Screener preset becomes a strategy, a backtest and a comparison', async 
 
   await expect(page.getByRole('group', { name: 'Profitable coins' })).toContainText(
     /\d+ of 100 coins/,
-    COMPARISON_TIMEOUT,
+    { timeout: JOB_TIMEOUT_MS },
   );
   await expect(page.getByRole('group', { name: 'Beat hold' })).toContainText(/\d+\/100/);
   await expect(page.getByRole('group', { name: 'Median' })).toContainText(/\d\.\d%/);
@@ -33,7 +32,7 @@ test('a Screener preset becomes a strategy, a backtest and a comparison', async 
 test("a row opens that coin's result, which copies the strategy to it", async ({ page, user }) => {
   const run = await createBacktest(user);
   await signIn(page, user, `/comparisons/${run.id}`);
-  await page.getByRole('radio', { name: 'Name' }).click(COMPARISON_TIMEOUT);
+  await page.getByRole('radio', { name: 'Name' }).click({ timeout: JOB_TIMEOUT_MS });
 
   await page.getByRole('button', { name: /^AAVE .*Hold/ }).click();
   await expect(page.getByText('AAVE · Long · 1h')).toBeVisible();

@@ -1,9 +1,10 @@
-import { findMixedResult, SEARCH_TIMEOUT_MS, submitSearch } from './support/finder';
+import { findMixedResult, submitSearch } from './support/finder';
 import { expect, test } from './support/fixtures';
+import { JOB_TIMEOUT_MS } from './support/jobs';
 import { listStrategies } from './support/strategies';
 import { openTab, signIn } from './support/users';
 
-test.describe.configure({ timeout: 2 * SEARCH_TIMEOUT_MS });
+test.describe.configure({ timeout: 2 * JOB_TIMEOUT_MS });
 
 test('a search started from a coin finishes and is still there after a restart', async ({
   page,
@@ -20,7 +21,7 @@ test('a search started from a coin finishes and is still there after a restart',
   await page.getByRole('button', { name: /ETH · Long · 4h/ }).click();
 
   await expect(page.getByText(/2\d,\d{3} rules tested/)).toBeVisible({
-    timeout: SEARCH_TIMEOUT_MS,
+    timeout: JOB_TIMEOUT_MS,
   });
   await expect(page.getByText('2 of 3 left').last()).toBeVisible();
 });

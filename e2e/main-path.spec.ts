@@ -1,12 +1,11 @@
-import type { AlertChannels, AlertPage } from '../mobile/src/api/generated/types.gen';
 import { API_URL } from './support/addresses';
-import { listPushes, prepareDevice } from './support/alerts';
+import { listAlerts, listPushes, prepareDevice, waitForDeviceCount } from './support/alerts';
 import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { HttpClient } from './support/httpClient';
 import { getCoinRows } from './support/screener';
 import { fillConditionSheet } from './support/strategies';
-import { createEmail, openTab, standIns, TEST_PASSWORD } from './support/users';
+import { createEmail, fillCredentials, openTab, standIns, TEST_PASSWORD } from './support/users';
 
 test('a new user screens, backtests, goes live and gets one push and one alert', async ({
   page,
@@ -16,8 +15,7 @@ test('a new user screens, backtests, goes live and gets one push and one alert',
   await test.step('sign up and accept the disclaimer', async () => {
     await page.goto('/');
     await page.getByRole('radio', { name: 'Create account' }).click();
-    await page.getByLabel('Email', { exact: true }).fill(createEmail());
-    await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+    await fillCredentials(page, { email: createEmail(), password: TEST_PASSWORD });
     await pressButton(page, 'Create account');
     const screenerResponse = page.waitForResponse(`${API_URL}/screener`);
     await pressButton(page, 'I understand');
@@ -48,9 +46,7 @@ test('a new user screens, backtests, goes live and gets one push and one alert',
   await test.step('go live', async () => {
     await pressButton(page, 'Go live');
     await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
-    await expect
-      .poll(async () => (await api.get<AlertChannels>('/me/alert-channels')).push.deviceCount)
-      .toBe(1);
+    await waitForDeviceCount({ api }, 1);
   });
 
   await test.step('close a 1h candle and receive one push', async () => {
@@ -70,7 +66,8 @@ test('a new user screens, backtests, goes live and gets one push and one alert',
     await expect(page.getByRole('button', { name: /^ETH long entry.*First strategy/ })).toHaveCount(
       1,
     );
-    const { items } = await api.get<AlertPage>('/alerts');
-    expect(items).toMatchObject([{ kind: 'entry', direction: 'long', channels: ['push'] }]);
+    expect(await listAlerts({ api })).toMatchObject([
+      { kind: 'entry', direction: 'long', channels: ['push'] },
+    ]);
   });
 });

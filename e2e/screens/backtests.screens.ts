@@ -3,11 +3,11 @@ import { buildPeriodicRules, createBacktest } from '../support/backtests';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { JOB_TIMEOUT_MS } from '../support/jobs';
 import { buildCondition } from '../support/strategies';
 import { signIn } from '../support/users';
 import { scrollToTop, stubResponse } from './staging';
 
-const COMPARISON_TIMEOUT = { timeout: 60_000 };
 const FAILED_JOB = {
   status: 'failed',
   error: 'The server was interrupted before it could finish. Try again.',
@@ -127,7 +127,7 @@ test('comparison', async ({ page, user }) => {
 
   await page.unroute(API_URL + path);
   await pressButton(page, 'Try again');
-  await expect(page.getByText('Profitable on')).toBeVisible(COMPARISON_TIMEOUT);
+  await expect(page.getByText('Profitable on')).toBeVisible({ timeout: JOB_TIMEOUT_MS });
   await captureScreen(page, 'comparison');
 
   await scrollToTop(page.getByRole('radiogroup', { name: 'Sort by' }));

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { FinderJobResponse } from '../../mobile/src/api/generated/types.gen';
 import { captureScreen } from '../support/captureScreen';
-import { findMixedResult, submitSearch, waitForSearch } from '../support/finder';
+import { findMixedResult, runSearch, submitSearch } from '../support/finder';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/users';
 import { stubResponse } from './staging';
@@ -26,7 +26,7 @@ test('finder form', async ({ page, context, user }) => {
   await captureScreen(page, 'finder-method');
 
   for (const symbol of ['BTCUSDT', 'ETHUSDT', 'PEPEUSDT']) {
-    await waitForSearch(user, (await submitSearch(user, { symbol })).id);
+    await runSearch(user, { symbol });
   }
   await page.goto('/finder');
   await expect(page.getByText(/No searches left/)).toBeVisible();

@@ -2,8 +2,12 @@ import type { Locator, Page } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
 
+/** Leaves a margin above `locator`, so that the card or banner around it is not clipped. */
 export async function scrollToTop(locator: Locator): Promise<void> {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await locator.evaluate((element) => {
+    element.style.scrollMarginTop = '22px';
+    element.scrollIntoView({ block: 'start' });
+  });
 }
 
 /** Answers with `json`, for job states that the server leaves too quickly to capture. */

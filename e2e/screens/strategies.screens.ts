@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
-
-import type { StrategyResponse } from '../../mobile/src/api/generated/types.gen';
 import { API_URL } from '../support/addresses';
+import { runBacktest } from '../support/backtests';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  buildCondition,
-  createLiveStrategy,
-  createStrategy,
-  listStrategies,
-} from '../support/strategies';
-import { openTab, signIn, type TestUser } from '../support/users';
+import { buildCondition, createLiveStrategy, createStrategy } from '../support/strategies';
+import { openTab, signIn } from '../support/users';
 
 const ENTRY_GROUPS = [
   {
@@ -27,32 +21,21 @@ const ENTRY_GROUPS = [
   { conditions: [buildCondition({ indicator: 'close', operand: { indicator: 'bbLower' } })] },
 ];
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function runBacktest(user: TestUser, { id }: StrategyResponse): Promise<void> {
-  await user.api.post('/backtests', { strategyId: id });
-  await expect
-    .poll(async () => (await listStrategies(user)).find((item) => item.id === id)?.lastBacktest)
-    .toBeTruthy();
-}
-
 test('no strategies, and a new one', async ({ page, user }) => {
   await signIn(page, user);
   await openTab(page, 'Strategies');
   await expect(page.getByText('No strategies yet')).toBeVisible();
   await captureScreen(page, 'strategies-empty');
 
-  await clickButton(page, 'Create a strategy');
+  await pressButton(page, 'Create a strategy');
   await captureScreen(page, 'editor-new');
 
   await page.getByRole('textbox', { name: 'Stop-loss' }).fill('1,2,3');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Give the strategy a name.')).toBeVisible();
   await captureScreen(page, 'editor-errors');
 
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await captureScreen(page, 'editor-leave');
 });
 
@@ -72,40 +55,35 @@ test('strategies and their actions', async ({ page, context, user }) => {
   const name = 'VWAP reclaim after a long weekend drift, second attempt';
   await createStrategy(user, { name, symbol: 'PEPEUSDT' });
   const paused = await createLiveStrategy(user, { name: 'Band squeeze', symbol: 'BTCUSDT' });
-  await runBacktest(user, paused);
+  await runBacktest(user, paused.id);
   await user.api.post(`/strategies/${paused.id}/pause`);
   await user.api.put(`/strategies/${paused.id}`, { ...paused, direction: 'short' });
-  await runBacktest(
-    user,
-    await createLiveStrategy(user, {
-      name: 'Momentum fade',
-      symbol: 'SOLUSDT',
-      direction: 'short',
-    }),
-  );
-  await runBacktest(
-    user,
-    await createLiveStrategy(user, { name: 'Dip in an uptrend', entryGroups: ENTRY_GROUPS }),
-  );
+  const liveStrategies = [
+    { name: 'Momentum fade', symbol: 'SOLUSDT', direction: 'short' as const },
+    { name: 'Dip in an uptrend', entryGroups: ENTRY_GROUPS },
+  ];
+  for (const overrides of liveStrategies) {
+    await runBacktest(user, (await createLiveStrategy(user, overrides)).id);
+  }
   await signIn(page, user);
   await openTab(page, 'Strategies');
   await expect(page.getByText(/^Waiting ·/).first()).toBeVisible();
   await captureScreen(page, 'strategies');
 
-  await clickButton(page, 'Actions for Dip in an uptrend');
+  await pressButton(page, 'Actions for Dip in an uptrend');
   await captureScreen(page, 'strategies-menu');
-  await clickButton(page, 'Delete');
+  await pressButton(page, 'Delete');
   await captureScreen(page, 'strategies-delete');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
-  await clickButton(page, /^Start from an example/);
+  await pressButton(page, /^Start from an example/);
   await captureScreen(page, 'strategies-examples');
-  await clickButton(page, /^Oversold bounce/);
+  await pressButton(page, /^Oversold bounce/);
   await context.setOffline(true);
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Edit strategy' })).toBeVisible();
   await captureScreen(page, 'editor-offline');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.mouse.move(200, 300);
   await page.mouse.wheel(0, -2000);
   await captureScreen(page, 'strategies-offline');
@@ -122,25 +100,25 @@ test('editor and its sheets', async ({ page, user }) => {
   await expect(page.getByText(/^Go long ETH/)).toBeVisible();
   await captureScreen(page, 'editor');
 
-  await clickButton(page, /^Edit 1h RSI/);
+  await pressButton(page, /^Edit 1h RSI/);
   await expect(page.getByText(/^now /)).toBeVisible();
   await captureScreen(page, 'editor-condition');
-  await clickButton(page, 'Indicator: RSI');
+  await pressButton(page, 'Indicator: RSI');
   await captureScreen(page, 'editor-indicators');
   await page.getByRole('radio', { name: 'MACD histogram' }).click();
   await page.getByRole('textbox', { name: 'Value' }).fill('-0,0004');
   await captureScreen(page, 'editor-condition-macd');
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 
-  await clickButton(page, /^Enter when/);
-  await clickButton(page, /^Market filters/);
+  await pressButton(page, /^Enter when/);
+  await pressButton(page, /^Market filters/);
   await captureScreen(page, 'editor-filters');
-  await clickButton(page, /^Market filters/);
-  await clickButton(page, /^Exit when/);
+  await pressButton(page, /^Market filters/);
+  await pressButton(page, /^Exit when/);
   await captureScreen(page, 'editor-exits');
 
   await user.api.put(`/strategies/${strategy.id}`, { ...strategy, name: 'Edited on the web' });
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Which version do you want to keep?')).toBeVisible();
   await captureScreen(page, 'editor-conflict');
 });

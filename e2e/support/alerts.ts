@@ -31,7 +31,10 @@ export async function prepareDevice(page: Page, { isGranted = true } = {}): Prom
   return token;
 }
 
-export async function waitForDeviceCount(user: TestUser, expected: number): Promise<void> {
+export async function waitForDeviceCount(
+  user: Pick<TestUser, 'api'>,
+  expected: number,
+): Promise<void> {
   const getDeviceCount = async () =>
     (await user.api.get<AlertChannels>('/me/alert-channels')).push.deviceCount;
   await expect.poll(getDeviceCount).toBe(expected);
@@ -45,7 +48,7 @@ export function listChatMessages(chatId: string): Promise<{ text: string }[]> {
   return standIns.get(`/control/chat/inbox?chatId=${chatId}`);
 }
 
-export async function listAlerts(user: TestUser): Promise<Alert[]> {
+export async function listAlerts(user: Pick<TestUser, 'api'>): Promise<Alert[]> {
   return (await user.api.get<AlertPage>('/alerts')).items;
 }
 

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-export async function pressButton(scope: Page | Locator, name: string): Promise<void> {
+export async function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
   await scope.getByRole('button', { name, exact: true }).click();
 }
 

@@ -1,9 +1,6 @@
 import type { FinderJobRequest, FinderJobResponse } from '../../mobile/src/api/generated/types.gen';
-import { expect } from './fixtures';
+import { waitForJob } from './jobs';
 import type { TestUser } from './users';
-
-/** Long enough for a worker that first has to compile the engine. */
-export const SEARCH_TIMEOUT_MS = 90_000;
 
 export function submitSearch(
   user: TestUser,
@@ -13,19 +10,20 @@ export function submitSearch(
   return user.api.post('/finder/jobs', search);
 }
 
-export async function waitForSearch(user: TestUser, jobId: string): Promise<FinderJobResponse> {
-  const getJob = () => user.api.get<FinderJobResponse>(`/finder/jobs/${jobId}`);
-  await expect
-    .poll(async () => (await getJob()).status, { timeout: SEARCH_TIMEOUT_MS })
-    .toBe('done');
-  return getJob();
+/** Submits a search and returns it when it has finished. */
+export async function runSearch(
+  user: TestUser,
+  overrides: Partial<FinderJobRequest>,
+): Promise<FinderJobResponse> {
+  const { id } = await submitSearch(user, overrides);
+  return waitForJob(user, `/finder/jobs/${id}`);
 }
 
 /** Searches the coins with a full history until one result has accepted and rejected candidates. */
 export async function findMixedResult(user: TestUser): Promise<FinderJobResponse> {
   for (const symbol of ['ETHUSDT', 'BTCUSDT', 'SOLUSDT', 'XRPUSDT']) {
     for (const direction of ['long', 'short'] as const) {
-      const job = await waitForSearch(user, (await submitSearch(user, { symbol, direction })).id);
+      const job = await runSearch(user, { symbol, direction });
       if (new Set(job.candidates.map(({ accepted }) => accepted)).size === 2) return job;
     }
   }

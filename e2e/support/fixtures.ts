@@ -38,7 +38,7 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  // Lets `captureScreen` switch themes through the browser's color scheme, and stills animations.
+  // Lets `captureScreen` switch themes through the browser's color scheme, and disables animations.
   prepareScreenshots: [
     async ({ context, page }, provide, { project }) => {
       if (project.name === 'screens') {
