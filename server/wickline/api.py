@@ -3,7 +3,6 @@
 import gc
 from collections.abc import Sequence
 
-import anyio
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
@@ -12,6 +11,7 @@ from wickline.accounts.router import router as accounts_router
 from wickline.alerts.router import router as alerts_router
 from wickline.backtests.router import router as backtests_router
 from wickline.comparisons.router import router as comparisons_router
+from wickline.core.async_database import open_database
 from wickline.core.cache_control import NoStoreMiddleware
 from wickline.core.error_handlers import register_error_handlers
 from wickline.core.errors import ErrorResponse
@@ -51,6 +51,7 @@ def create_routed_app() -> FastAPI:
     app = FastAPI(
         title="Wickline",
         version="0.1.0",
+        lifespan=open_database,
         max_body_size=MAX_BODY_BYTES,
         docs_url=None,
         redoc_url=None,
@@ -70,7 +71,6 @@ def create_routed_app() -> FastAPI:
 def create_app() -> FastAPI:
     settings = get_settings()
     app = create_routed_app()
-    app.state.session_semaphore = anyio.Semaphore(settings.database_pool_size)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.add_middleware(

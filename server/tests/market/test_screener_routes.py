@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from sqlalchemy import text
 
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.factories.market import (
@@ -22,6 +23,10 @@ SNAPSHOT_FIELDS = {
     *("vwap", "adx", "volume", "label"),
 }
 RISING_PRICES = [100 * 1.002**index for index in range(480)]
+TERMINATE_OTHER_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+)
 
 
 @pytest.fixture
@@ -239,3 +244,11 @@ def test_market_has_no_state_before_the_first_ingestion(fetch_json):
     market = fetch_json("/market")
 
     assert (market["state"], market["lastCloseTime"], market["historyReady"]) == (None, None, False)
+
+
+def test_a_request_succeeds_after_the_database_closed_the_connections(session, fetch_json):
+    create_coin(session)
+    expected_rows = fetch_json("/screener")
+    session.execute(TERMINATE_OTHER_CONNECTIONS)
+
+    assert fetch_json("/screener") == expected_rows

@@ -23,7 +23,7 @@ async def get_token_claims(credentials: BearerCredentials) -> TokenClaims:
     return decode_token(credentials.credentials)
 
 
-# The token may have been revoked: a route must pass these to `authenticate_claims`.
+# The token may have been revoked: a route must check these against the account's row.
 BearerClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 

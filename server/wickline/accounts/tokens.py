@@ -3,11 +3,10 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from wickline.accounts.models import User
@@ -17,6 +16,12 @@ from wickline.core.settings import get_settings
 
 TOKEN_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
+
+# Matches no row once the account is deleted or the token is revoked.
+IS_TOKEN_USER = (User.id == bindparam("user_id")) & (
+    User.token_version == bindparam("token_version")
+)
+SELECT_TOKEN_USER = select(User).where(IS_TOKEN_USER)
 
 
 class InvalidSessionError(UnauthorizedError):
@@ -32,6 +37,10 @@ class TokenClaims:
     user_id: UUID
     token_version: int
     expires_at: datetime
+
+    def to_parameters(self) -> dict[str, object]:
+        """Return the parameters of `IS_TOKEN_USER`."""
+        return {"user_id": self.user_id, "token_version": self.token_version}
 
 
 @cache
@@ -64,27 +73,8 @@ def decode_token(token: str) -> TokenClaims:
     )
 
 
-def select_token_user(*columns: Any) -> Select[*tuple[Any, ...]]:
-    """Return a query for `authenticate_claims` that reads `columns` if the token is still valid."""
-    return select(*columns).where(
-        User.id == bindparam("user_id"), User.token_version == bindparam("token_version")
-    )
-
-
-def authenticate_claims(
-    session: Session, claims: TokenClaims, query: Select[*tuple[Any, ...]], **parameters: object
-) -> Row[*tuple[Any, ...]]:
-    """Return the row of `query`, or raise if the account was deleted or the token revoked."""
-    token_parameters = {"user_id": claims.user_id, "token_version": claims.token_version}
-    row = session.execute(query, parameters | token_parameters).one_or_none()
-    if row is None:
-        raise InvalidSessionError
-    return row
-
-
-SELECT_USER = select_token_user(User)
-
-
 def authenticate_user(session: Session, claims: TokenClaims) -> User:
-    user: User = authenticate_claims(session, claims, SELECT_USER)[0]
+    user = session.scalar(SELECT_TOKEN_USER, claims.to_parameters())
+    if user is None:
+        raise InvalidSessionError
     return user

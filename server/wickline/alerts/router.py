@@ -1,4 +1,3 @@
-from contextlib import asynccontextmanager
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -24,7 +23,8 @@ from wickline.alerts.schemas import (
     TestAlertResult,
     UnreadAlerts,
 )
-from wickline.core.dependencies import ClientAddress, DatabaseSession, provide_session
+from wickline.core.async_database import run_transaction
+from wickline.core.dependencies import ClientAddress, DatabaseSession
 from wickline.core.rate_limits import enforce_account_limit, enforce_address_limit
 
 DEFAULT_PAGE_SIZE = 50
@@ -106,14 +106,15 @@ def delete_chat_link(session: DatabaseSession, user: CurrentUser) -> AlertChanne
 @router.post("/me/test-alert")
 async def send_test_alert(request: Request, claims: BearerClaims) -> TestAlertResult:
     # A `DatabaseSession` would be unavailable to other requests until the slowest channel answers.
-    open_session = asynccontextmanager(provide_session)
-    async with open_session(request) as session:
-        user = await run_in_threadpool(authenticate_user, session, claims)
-        await run_in_threadpool(enforce_account_limit, "send-test-alert", str(user.id))
-        destinations = await run_in_threadpool(channels.load_test_destinations, session, user)
+    user = await run_transaction(request, lambda session: authenticate_user(session, claims))
+    await run_in_threadpool(enforce_account_limit, "send-test-alert", str(user.id))
+    destinations = await run_transaction(
+        request, lambda session: channels.load_test_destinations(session, user)
+    )
     results = await run_in_threadpool(channels.deliver_test_alert, destinations)
-    async with open_session(request) as session:
-        deliveries = await run_in_threadpool(channels.record_test_results, session, user, results)
+    deliveries = await run_transaction(
+        request, lambda session: channels.record_test_results(session, user, results)
+    )
     return TestAlertResult(deliveries=deliveries)
 
 

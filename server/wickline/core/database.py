@@ -15,6 +15,10 @@ from sqlalchemy.orm import DeclarativeBase, Session
 from wickline.core.settings import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+ENGINE_OPTIONS: dict[str, Any] = {
+    "hide_parameters": True,
+    "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+}
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
@@ -51,15 +55,8 @@ def get_engine() -> Engine:
         pool_size=settings.database_pool_size,
         max_overflow=settings.database_pool_size,
         pool_pre_ping=True,
-        hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        **ENGINE_OPTIONS,
     )
-
-
-@cache
-def get_autocommit_engine() -> Engine:
-    """Shares the pool of `get_engine`, and saves a reader the round trips of BEGIN and COMMIT."""
-    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
 
 
 def create_session() -> Session:

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from wickline.accounts.dependencies import BearerClaims, CurrentUser
 from wickline.core.clock import get_wall_time
-from wickline.core.dependencies import DatabaseSession, ReadSession
+from wickline.core.dependencies import DatabaseSession
 from wickline.core.errors import InvalidFieldError
 from wickline.engine.timeframes import Timeframe
 from wickline.market.chart import CandlePage, list_chart_candles
@@ -40,36 +40,36 @@ router = APIRouter(tags=["market"])
 
 
 @router.get("/market", response_model=MarketOverview)
-def get_market_overview(request: Request, claims: BearerClaims, session: ReadSession) -> Response:
+async def get_market_overview(request: Request, claims: BearerClaims) -> Response:
     """The state of the market and the feed. `marketTime` is accurate to a second."""
-    _, version = authenticate_with_version(session, claims, SELECT_MARKET_VERSION)
-    return create_cached_response(
+    _, version = await authenticate_with_version(request, claims, SELECT_MARKET_VERSION)
+    return await create_cached_response(
         request,
         (int(get_wall_time().timestamp()), version),
-        lambda: build_market_overview(session),
+        build_market_overview,
     )
 
 
 @router.get("/screener", response_model=list[ScreenerRow])
-def list_screener_rows(request: Request, claims: BearerClaims, session: ReadSession) -> Response:
+async def list_screener_rows(request: Request, claims: BearerClaims) -> Response:
     """Each ranked coin with its label and RSI on every timeframe of the user's plan."""
-    plan, version = authenticate_with_version(session, claims, SELECT_COINS_VERSION)
+    plan, version = await authenticate_with_version(request, claims, SELECT_COINS_VERSION)
     timeframes = tuple(PLAN_LIMITS[plan].timeframes)
-    return create_cached_response(
+    return await create_cached_response(
         request,
         (timeframes, version),
-        lambda: build_screener_rows(session, timeframes),
+        lambda session: build_screener_rows(session, timeframes),
     )
 
 
 @router.get("/coins", response_model=list[CoinSummary])
-def list_coins(request: Request, claims: BearerClaims, session: ReadSession) -> Response:
+async def list_coins(request: Request, claims: BearerClaims) -> Response:
     """The ranked coins, by rank."""
-    _, version = authenticate_with_version(session, claims, SELECT_COINS_VERSION)
-    return create_cached_response(
+    _, version = await authenticate_with_version(request, claims, SELECT_COINS_VERSION)
+    return await create_cached_response(
         request,
         version,
-        lambda: [CoinSummary.model_validate(coin) for coin in list_ranked_coins(session)],
+        lambda session: [CoinSummary.model_validate(coin) for coin in list_ranked_coins(session)],
     )
 
 
@@ -82,28 +82,27 @@ def get_coin_detail(symbol: Symbol, session: DatabaseSession, user: CurrentUser)
 
 
 @router.get("/snapshots", response_model=list[IndicatorSnapshot])
-def list_indicator_snapshots(
-    tf: Timeframe, request: Request, claims: BearerClaims, session: ReadSession
+async def list_indicator_snapshots(
+    tf: Timeframe, request: Request, claims: BearerClaims
 ) -> Response:
     """The newest snapshot of each ranked coin, by rank."""
-    plan, version = authenticate_with_version(session, claims, SELECT_SNAPSHOTS_VERSION)
+    plan, version = await authenticate_with_version(request, claims, SELECT_SNAPSHOTS_VERSION)
     require_timeframes(plan, [tf])
-    return create_cached_response(
+    return await create_cached_response(
         request,
         (tf, version),
-        lambda: [
+        lambda session: [
             IndicatorSnapshot.model_validate(row) for row in list_ranked_snapshots(session, tf)
         ],
     )
 
 
 @router.get("/candles", response_model=list[ChartCandle])
-def list_candles(
+async def list_candles(
     symbol: Symbol,
     tf: Timeframe,
     request: Request,
     claims: BearerClaims,
-    session: ReadSession,
     limit: Annotated[int, Query(ge=1, le=MAX_CANDLE_COUNT)] = DEFAULT_CANDLE_COUNT,
     before: TimeQuery = None,
     around: TimeQuery = None,
@@ -113,13 +112,15 @@ def list_candles(
     The page holds the newest candles, those that open before `before`, or those around `around`.
     A page of fewer than `limit` candles begins at the start of the coin's series.
     """
-    plan, version = authenticate_with_version(session, claims, SELECT_SERIES_VERSION, symbol=symbol)
+    plan, version = await authenticate_with_version(
+        request, claims, SELECT_SERIES_VERSION, symbol=symbol
+    )
     require_timeframes(plan, [tf])
     if before is not None and around is not None:
         raise InvalidFieldError("around", "cannot be combined with before")
     page = CandlePage(limit, before, around)
-    return create_cached_response(
+    return await create_cached_response(
         request,
         (symbol, tf, page, version),
-        lambda: list_chart_candles(session, symbol, tf, page),
+        lambda session: list_chart_candles(session, symbol, tf, page),
     )

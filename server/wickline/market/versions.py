@@ -5,14 +5,15 @@ cache keyed on these digests is therefore never out of date, and needs no invali
 """
 
 from functools import cache
-from typing import Any
 
+from fastapi import Request
 from sqlalchemy import Select, SQLColumnExpression, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from wickline.accounts.models import User
-from wickline.accounts.tokens import TokenClaims, authenticate_claims, select_token_user
+from wickline.accounts.tokens import IS_TOKEN_USER, InvalidSessionError, TokenClaims
+from wickline.core.async_database import fetch_row
 from wickline.market.models import Coin, FeedState, MarketState, SentimentReading
 from wickline.plans.limits import Plan
 
@@ -52,14 +53,17 @@ def get_snapshots_version(session: Session) -> str | None:
 
 
 @cache
-def _select_plan_and_version(select_version: Select[str]) -> Select[*tuple[Any, ...]]:
-    return select_token_user(User.plan, select_version.scalar_subquery())
+def _select_plan_and_version(select_version: Select[str]) -> Select[Plan, str]:
+    return select(User.plan, select_version.scalar_subquery()).where(IS_TOKEN_USER)
 
 
-def authenticate_with_version(
-    session: Session, claims: TokenClaims, select_version: Select[str], **parameters: object
+async def authenticate_with_version(
+    request: Request, claims: TokenClaims, select_version: Select[str], **parameters: object
 ) -> tuple[Plan, str | None]:
     """Return the user's plan and the version in one query, which is all a cached request needs."""
     query = _select_plan_and_version(select_version)
-    plan, version = authenticate_claims(session, claims, query, **parameters)
+    row = await fetch_row(request, query, parameters | claims.to_parameters())
+    if row is None:
+        raise InvalidSessionError
+    plan, version = row
     return plan, version

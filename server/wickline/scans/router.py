@@ -1,7 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from wickline.accounts.dependencies import BearerClaims
-from wickline.core.dependencies import ReadSession
+from wickline.core.async_database import run_transaction
 from wickline.market.versions import SELECT_SNAPSHOTS_VERSION, authenticate_with_version
 from wickline.plans.limits import require_timeframes
 from wickline.scans.schemas import ScanRequest, ScanResult
@@ -12,8 +12,10 @@ router = APIRouter(tags=["scans"])
 
 
 @router.post("/scans")
-def scan_coins(scan: ScanRequest, claims: BearerClaims, session: ReadSession) -> ScanResult:
+async def scan_coins(scan: ScanRequest, request: Request, claims: BearerClaims) -> ScanResult:
     """The ranked coins that meet the entry rules and market filters at the last close."""
-    plan, version = authenticate_with_version(session, claims, SELECT_SNAPSHOTS_VERSION)
+    plan, version = await authenticate_with_version(request, claims, SELECT_SNAPSHOTS_VERSION)
     require_timeframes(plan, scan.timeframes)
-    return run_scan(session, scan, load_snapshot_table(session, version))
+    return await run_transaction(
+        request, lambda session: run_scan(session, scan, load_snapshot_table(session, version))
+    )

@@ -6,14 +6,14 @@ from datetime import datetime
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from wickline.accounts.schemas import AccountChangedEvent, SessionsRevokedEvent
 from wickline.accounts.tokens import InvalidSessionError, authenticate_user, decode_token
+from wickline.core.async_database import run_transaction
 from wickline.core.clock import get_wall_time
-from wickline.core.database import open_transaction
 from wickline.engine.timeframes import Timeframe
 from wickline.market.events import CandlesClosedEvent
 from wickline.updates.broker import Delivery, EventBroker, Subscription
@@ -31,11 +31,10 @@ class Access:
     expires_at: datetime
 
 
-def load_access(token: str) -> Access:
+def load_access(session: Session, token: str) -> Access:
     claims = decode_token(token)
-    with open_transaction() as session:
-        user = authenticate_user(session, claims)
-        return Access(user.id, user.limits.timeframes, claims.expires_at)
+    user = authenticate_user(session, claims)
+    return Access(user.id, user.limits.timeframes, claims.expires_at)
 
 
 def serialize_for_access(delivery: Delivery, access: Access) -> str | None:
@@ -88,8 +87,7 @@ class Connection:
         return AuthenticationMessage.model_validate_json(await self._receive_text()).access_token
 
     async def _load_access(self, token: str) -> Access:
-        async with self._websocket.app.state.session_semaphore:
-            return await run_in_threadpool(load_access, token)
+        return await run_transaction(self._websocket, lambda session: load_access(session, token))
 
     async def _discard_messages(self) -> None:
         while True:
