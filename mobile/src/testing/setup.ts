@@ -15,13 +15,6 @@ configure({ asyncUtilTimeout: 10_000 });
 // react-query notifies from a timer, outside the act() scope of the test that caused the update.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// FlashList sets state in an animation frame, which can fall between two act() scopes.
-beforeAll(() => {
-  const requestFrame = globalThis.requestAnimationFrame;
-  globalThis.requestAnimationFrame = (callback) =>
-    requestFrame((time) => act(() => void callback(time)));
-});
-
 beforeEach(async () => {
   apiMock.reset();
   onlineManager.setOnline(true);
