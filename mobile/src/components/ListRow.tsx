@@ -17,6 +17,7 @@ export interface ListRowProps {
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
+  isDestructive?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
 }
@@ -31,16 +32,20 @@ export function ListRow({
   value,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} size={16} color="textTertiary" />,
+  isDestructive = false,
   isLoading = false,
   disabled = false,
 }: ListRowProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const color = isDestructive ? 'negative' : undefined;
   const content = (
     <>
-      {icon && <Icon icon={icon} />}
+      {icon && <Icon icon={icon} color={color} />}
       <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-        <Text variant="bodyLarge">{title}</Text>
+        <Text variant="bodyLarge" color={color}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="textTertiary">
             {subtitle}

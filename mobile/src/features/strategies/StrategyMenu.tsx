@@ -98,6 +98,7 @@ export function StrategyMenu({ strategy, onClose, onDeleted, children }: Strateg
         <ListRow
           icon={Trash}
           title="Delete"
+          isDestructive
           subtitle={canDelete ? undefined : 'Needs a connection'}
           trailing={null}
           disabled={!canDelete}
