@@ -13,6 +13,7 @@ from wickline.strategies.activation import enforce_plan_limits, pause_strategies
 from wickline.strategies.models import PauseReason, Strategy, StrategyStatus
 
 OPEN_POSITION = Position(PositionPhase.OPEN, DEFAULT_END_TIME, 100.0, 104.0, 3)
+EXIT_PENDING_POSITION = Position(PositionPhase.EXIT_PENDING, 0, 100.0, 104.0, 3, ExitReason.SIGNAL)
 
 
 def create_timeframe_rules(timeframe):
@@ -104,7 +105,7 @@ def test_going_live_needs_a_ready_coin(client, session, user, headers, coin_valu
         (FLAT_POSITION, False),
         (Position(PositionPhase.ENTRY_PENDING), True),
         (OPEN_POSITION, True),
-        (Position(PositionPhase.EXIT_PENDING, 0, 100.0, 104.0, 3, ExitReason.SIGNAL), False),
+        (EXIT_PENDING_POSITION, False),
     ],
     ids=list(PositionPhase),
 )
@@ -114,6 +115,12 @@ def test_strategy_is_in_position_between_its_alerts(
     create_live_strategy(session, user, position=position)
 
     assert client.get("/strategies", headers=headers).json()[0]["inPosition"] is expected
+
+
+def test_an_exit_that_has_yet_to_fill_is_reported(client, session, user, headers):
+    create_live_strategy(session, user, position=EXIT_PENDING_POSITION)
+
+    assert client.get("/strategies", headers=headers).json()[0]["isExitPending"] is True
 
 
 def test_pausing_ends_the_open_position(client, session, user, headers):

@@ -110,7 +110,8 @@ def store_progress(session: Session, progresses: Sequence[Progress]) -> None:
     insert_rows(session, LiveTrade, trade_rows)
     store_alerts(session, [alert for progress in stored for alert in progress.alerts], priorities)
     event = StrategiesChangedEvent(type="strategiesChanged")
-    publish_to_users_after_commit(session, event, priorities.keys())
+    user_ids = {item.strategy.user_id for item in stored if item.alerts or item.trades}
+    publish_to_users_after_commit(session, event, user_ids)
 
 
 def build_position_row(progress: Progress) -> dict[str, object]:

@@ -6,6 +6,7 @@ from fastapi import APIRouter
 from wickline.accounts.dependencies import CurrentUser
 from wickline.accounts.models import User
 from wickline.core.dependencies import DatabaseSession
+from wickline.engine.simulation import PositionPhase
 from wickline.strategies import activation, service
 from wickline.strategies.models import PauseReason, Strategy
 from wickline.strategies.schemas import (
@@ -42,6 +43,7 @@ def build_response(strategy: Strategy, user: User) -> StrategyResponse:
         pause_reason=strategy.pause_reason,
         live_since=strategy.live_since,
         in_position=strategy.in_position,
+        is_exit_pending=strategy.position_phase is PositionPhase.EXIT_PENDING,
         is_allowed_on_plan=activation.is_allowed_on_plan(strategy, user),
         last_backtest=build_last_backtest(strategy),
         created_at=strategy.created_at,

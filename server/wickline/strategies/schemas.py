@@ -68,6 +68,9 @@ class StrategyResponse(ApiModel):
     pause_reason: PauseReason | None
     live_since: int | None
     in_position: bool
+    is_exit_pending: bool = Field(
+        description="An exit was alerted, and its trade is recorded at the next close."
+    )
     is_allowed_on_plan: bool
     last_backtest: LastBacktest | None
     created_at: datetime

@@ -166,8 +166,11 @@ test('a refusal to go live shows its reason', async () => {
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-test('pausing an open position warns first', async () => {
-  const strategies = mockStrategiesApi(buildStrategy({ status: 'live', inPosition: true }));
+test.each([
+  ['an open position', { inPosition: true }],
+  ['an exit that has yet to fill', { isExitPending: true }],
+])('pausing %s warns first', async (_, position) => {
+  const strategies = mockStrategiesApi(buildStrategy({ status: 'live', ...position }));
   renderScreen(StrategiesScreen);
 
   await selectAction('Pause');

@@ -6,6 +6,13 @@ import type { Draft } from './drafts/drafts';
 export const POSITION_WARNING =
   'Its open position ends without a result, and you get no more alerts for it.';
 
+/** Returns whether pausing would end a trade without a result. */
+export function hasUnfinishedTrade(
+  strategy: Pick<StrategyResponse, 'inPosition' | 'isExitPending'>,
+): boolean {
+  return strategy.inPosition || strategy.isExitPending;
+}
+
 export function describeDraft({ rejection }: Draft): string {
   return rejection
     ? `Not synced. ${rejection.message}`

@@ -47,6 +47,7 @@ export function buildStrategy(overrides: Partial<StrategyResponse> = {}): Strate
     pauseReason: null,
     liveSince: null,
     inPosition: false,
+    isExitPending: false,
     isAllowedOnPlan: true,
     lastBacktest: null,
     createdAt: '2026-01-01T00:00:00Z',

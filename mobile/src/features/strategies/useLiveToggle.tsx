@@ -6,9 +6,9 @@ import { ConfirmDialog, playHaptic, showToast } from '@/components';
 import { useRequestPushPermission } from '@/features/alerts/usePushPermission';
 
 import { useStatusMutation } from './mutations';
-import { POSITION_WARNING } from './status';
+import { hasUnfinishedTrade, POSITION_WARNING } from './status';
 
-type ToggleTarget = Pick<StrategyResponse, 'id' | 'name' | 'inPosition'>;
+type ToggleTarget = Pick<StrategyResponse, 'id' | 'name' | 'inPosition' | 'isExitPending'>;
 
 interface LiveToggle {
   /** On success, opens the live view, which also warns when no channel can deliver alerts. */
@@ -42,7 +42,8 @@ export function useLiveToggle(): LiveToggle {
 
   return {
     goLive: ({ id }) => liveMutation.mutate(id, { onSuccess: handleLive }),
-    pause: (strategy) => (strategy.inPosition ? setPauseTarget(strategy) : sendPause(strategy)),
+    pause: (strategy) =>
+      hasUnfinishedTrade(strategy) ? setPauseTarget(strategy) : sendPause(strategy),
     isPending: liveMutation.isPending || pauseMutation.isPending,
     dialog: pauseTarget && (
       <ConfirmDialog

@@ -10,7 +10,7 @@ import { formatRelativeTime } from '@/formatting';
 import { useDrafts } from '../drafts/drafts';
 import { useSaveStrategy, useStatusMutation } from '../mutations';
 import type { SavedStrategy } from '../savedStrategies';
-import { POSITION_WARNING } from '../status';
+import { hasUnfinishedTrade, POSITION_WARNING } from '../status';
 import { toContent } from './formValues';
 import { createBaseline, type EditorState } from './useStrategyForm';
 
@@ -106,9 +106,9 @@ export function useEditorSave(editor: EditorState, saved: SavedStrategy | undefi
       <ConfirmDialog
         isOpen
         title="Pause it to change the rules?"
-        message={strategy.inPosition ? `${explanation} ${POSITION_WARNING}` : explanation}
+        message={hasUnfinishedTrade(strategy) ? `${explanation} ${POSITION_WARNING}` : explanation}
         confirmLabel="Pause and save"
-        isDestructive={strategy.inPosition}
+        isDestructive={hasUnfinishedTrade(strategy)}
         isLoading={pauseMutation.isPending}
         onConfirm={() =>
           pauseMutation.mutate(id, {

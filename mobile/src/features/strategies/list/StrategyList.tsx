@@ -11,6 +11,7 @@ import { ListRow, usePullToRefresh } from '@/components';
 import { spacing } from '@/theme';
 
 import type { SavedStrategy } from '../savedStrategies';
+import { hasUnfinishedTrade } from '../status';
 import { StrategyMenu } from '../StrategyMenu';
 import { useLiveToggle } from '../useLiveToggle';
 import { ExamplesCard, FinderCard } from './StarterCards';
@@ -56,7 +57,7 @@ export function StrategyList({ strategies, notices, onRefresh }: StrategyListPro
         disabled={!isOnline}
         onPress={() => {
           // The menu renders the warning about an open position, so it stays open for one.
-          if (!remote.inPosition) setMenuStrategy(null);
+          if (!hasUnfinishedTrade(remote)) setMenuStrategy(null);
           if (isLive) liveToggle.pause(remote);
           else liveToggle.goLive(remote);
         }}
