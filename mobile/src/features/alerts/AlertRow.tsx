@@ -7,13 +7,7 @@ import { IconBadge, Row, Tag, Text, Touchable } from '@/components';
 import { formatPrice, formatSignedPercent, formatTime } from '@/formatting';
 import { createThemedStyles, getChangeColor, radii, spacing } from '@/theme';
 
-import {
-  describeAlert,
-  describeDeliveries,
-  describeLevels,
-  getDeliveryColor,
-  hasDeliveryProblem,
-} from './alertText';
+import { describeAlert, describeDeliveries, describeLevels, getDeliveryColor } from './alertText';
 
 interface AlertRowProps {
   alert: Alert;
@@ -55,16 +49,16 @@ export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
             </Text>
           )}
         </Row>
-        {levels !== '' && (
-          <Text variant="caption" color="textTertiary">
-            {levels}
-          </Text>
-        )}
-        {hasDeliveryProblem(alert.deliveries) && (
+        <View style={styles.details}>
+          {levels !== '' && (
+            <Text variant="caption" color="textTertiary">
+              {levels}
+            </Text>
+          )}
           <Text variant="caption" color={getDeliveryColor(alert.deliveries)}>
             {describeDeliveries(alert.deliveries)}
           </Text>
-        )}
+        </View>
       </View>
       {isNew && <View accessible role="img" aria-label="New" style={styles.unreadDot} />}
     </Touchable>
@@ -93,5 +87,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.selection,
   },
   lines: { flex: 1, gap: 2 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   figure: { flexShrink: 0, marginLeft: 'auto' },
 }));

@@ -36,14 +36,6 @@ export function describeDeliveries(deliveries: readonly AlertDelivery[]): string
     .join(' · ');
 }
 
-/** False while every channel is on its first attempt or has succeeded. */
-export function hasDeliveryProblem(deliveries: readonly AlertDelivery[]): boolean {
-  return (
-    deliveries.length === 0 ||
-    deliveries.some(({ status }) => status !== 'pending' && status !== 'sent')
-  );
-}
-
 export function getDeliveryColor(deliveries: readonly AlertDelivery[]): ColorName {
   if (deliveries.some(({ status }) => status === 'failed')) return 'negative';
   return deliveries.some(({ status }) => status === 'retrying') ? 'warning' : 'textTertiary';
