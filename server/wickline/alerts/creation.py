@@ -10,10 +10,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from wickline.accounts.models import User
-from wickline.alerts.delivery import enqueue_delivery
 from wickline.alerts.destinations import IS_LISTED_USER, load_destinations
 from wickline.alerts.events import publish_alerts_changed
 from wickline.alerts.models import Alert, AlertChannel, Delivery
+from wickline.alerts.scheduling import schedule_delivery
 from wickline.core.bulk import insert_new_rows, insert_rows
 from wickline.core.clock import get_wall_time
 from wickline.core.database import run_after_commit
@@ -88,5 +88,5 @@ def store_alerts(
         ]
         if deliveries:
             insert_rows(session, Delivery, deliveries)
-            run_after_commit(session, partial(enqueue_delivery, channel))
+            run_after_commit(session, partial(schedule_delivery, channel))
     publish_alerts_changed(session, user_ids)

@@ -1,10 +1,6 @@
-from wickline.alerts.delivery import (
-    DELIVER_TASK,
-    deliver_next_batch,
-    enqueue_delivery,
-    has_due_deliveries,
-)
+from wickline.alerts.delivery import deliver_next_batch, has_due_deliveries
 from wickline.alerts.models import AlertChannel
+from wickline.alerts.scheduling import DELIVER_TASK, enqueue_delivery
 from wickline.core.database import open_transaction
 from wickline.core.queue import celery_app, schedule_task
 

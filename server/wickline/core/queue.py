@@ -54,12 +54,21 @@ celery_app.add_defaults(build_celery_configuration)
 
 
 def enqueue_task(
-    name: str, *arguments: object, queue: Queue, priority: int = NORMAL_PRIORITY
+    name: str,
+    *arguments: object,
+    queue: Queue,
+    priority: int = NORMAL_PRIORITY,
+    delay_seconds: float | None = None,
 ) -> None:
     """Send a task with JSON `arguments`. A periodic task requeues it if the broker is down."""
     try:
         celery_app.send_task(
-            name, arguments, queue=queue.value, priority=priority, ignore_result=True
+            name,
+            arguments,
+            queue=queue.value,
+            priority=priority,
+            countdown=delay_seconds,
+            ignore_result=True,
         )
     except OperationalError as error:
         logger.warning("Could not enqueue task %s: %s", name, error)

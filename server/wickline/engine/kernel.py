@@ -63,7 +63,7 @@ class State(NamedTuple):
 FLAT_STATE = State(FLAT, 0, np.nan, np.nan, 0, NO_EXIT)
 
 
-@njit(cache=True, nogil=True)
+@njit(cache=True)
 def compute_return_pct(sign: float, entry_price: float, exit_price: float) -> float:
     """Return the round-trip result net of both fees. A trade cannot lose more than its stake."""
     profit = sign * (exit_price - entry_price) - FEE_RATE * (entry_price + exit_price)
@@ -186,7 +186,7 @@ def _compute_level_fill(bars: Bars, index: int, sign: float, reason: int, level:
     return float(min(max(level, bars.low[index]), bars.high[index]))
 
 
-@njit(cache=True, nogil=True)
+@njit(cache=True)
 def allocate_trades(bar_count: int) -> TradeArray:
     """Return a buffer for `simulate_bars`. After the first, each trade takes at least 2 bars."""
     return np.empty(bar_count // 2 + 1, TRADE_DTYPE)
