@@ -50,14 +50,14 @@ export function AlertRow({ alert, isNew, onPress }: AlertRowProps) {
           )}
         </Row>
         <View style={styles.details}>
+          <Text variant="caption" color={getDeliveryColor(alert.deliveries)}>
+            {describeDeliveries(alert.deliveries)}
+          </Text>
           {levels !== '' && (
             <Text variant="caption" color="textTertiary">
               {levels}
             </Text>
           )}
-          <Text variant="caption" color={getDeliveryColor(alert.deliveries)}>
-            {describeDeliveries(alert.deliveries)}
-          </Text>
         </View>
       </View>
       {isNew && <View accessible role="img" aria-label="New" style={styles.unreadDot} />}
