@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
-from wickline.core.database import ENGINE_OPTIONS, open_transaction
+from wickline.core.database import ENGINE_OPTIONS, call_in_transaction
 from wickline.core.settings import get_settings
 
 ASYNC_POOL_SIZE = 4
@@ -65,10 +65,5 @@ async def run_transaction(
     request: HTTPConnection, function: Callable[[Session], ResultT]
 ) -> ResultT:
     """Call `function` in a worker thread with a session, and commit."""
-
-    def call_with_session() -> ResultT:
-        with open_transaction() as session:
-            return function(session)
-
     async with request.app.state.session_semaphore:
-        return await run_in_threadpool(call_with_session)
+        return await run_in_threadpool(call_in_transaction, function)

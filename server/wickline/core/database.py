@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
-from typing import Any, ClassVar
+from typing import Any, ClassVar, Concatenate, ParamSpec, TypeVar
 
 from sqlalchemy import BigInteger, DateTime, Engine, Enum, MetaData, Text, Uuid, create_engine
 from sqlalchemy.dialects.postgresql import JSONB
@@ -20,6 +20,9 @@ ENGINE_OPTIONS: dict[str, Any] = {
     "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
 }
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+Parameters = ParamSpec("Parameters")
+ResultT = TypeVar("ResultT")
 
 
 class Base(DeclarativeBase):
@@ -81,3 +84,12 @@ def open_transaction() -> Iterator[Session]:
     with create_session() as session:
         yield session
         commit_session(session)
+
+
+def call_in_transaction(
+    function: Callable[Concatenate[Session, Parameters], ResultT],
+    *arguments: Parameters.args,
+    **options: Parameters.kwargs,
+) -> ResultT:
+    with open_transaction() as session:
+        return function(session, *arguments, **options)

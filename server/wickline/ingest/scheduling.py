@@ -13,7 +13,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from wickline.adapters.exchange_types import BlockedRegionError, FeedError
-from wickline.core.database import open_transaction
+from wickline.core.database import call_in_transaction
 
 logger = logging.getLogger(__name__)
 
@@ -41,12 +41,7 @@ async def run_transaction(
     **options: Parameters.kwargs,
 ) -> ResultT:
     """Call a service `function` in its own transaction, off the event loop."""
-
-    def call_function() -> ResultT:
-        with open_transaction() as session:
-            return function(session, *arguments, **options)
-
-    return await asyncio.to_thread(call_function)
+    return await asyncio.to_thread(lambda: call_in_transaction(function, *arguments, **options))
 
 
 def log_failure(job_name: str, error: Exception) -> None:
